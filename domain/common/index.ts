@@ -1,0 +1,5 @@
+export * from "./calendarDates";
+export * from "./documents";
+export * from "./errors";
+export * from "./searchText";
+export * from "./timeout";

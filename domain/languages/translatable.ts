@@ -1,0 +1,16 @@
+import type { Language } from "./languageTable";
+
+/** The fields that the server stores beside any user-written text that it translates. */
+export interface Translatable {
+  sourceLang: Language;
+  translations: Partial<Record<Language, string>>;
+  translationFailed?: boolean;
+}
+
+export type TranslationStatus = "notNeeded" | "translated" | "failed" | "missing";
+
+export function getTranslationStatus(text: Translatable, readerLanguage: Language): TranslationStatus {
+  if (text.sourceLang === readerLanguage) return "notNeeded";
+  if (text.translations[readerLanguage] !== undefined) return "translated";
+  return text.translationFailed ? "failed" : "missing";
+}
