@@ -1,0 +1,143 @@
+rules_version = '2';
+
+// Only a document's owner writes it. Whatever has no `allow` here is left to the server.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isLanguage(value) {
+      return value is string && value.matches('[a-z]{2,3}(-[A-Za-z]{2,4})?');
+    }
+
+    function getUserPath(userId) {
+      return /databases/$(database)/documents/users/$(userId);
+    }
+
+    function hasBlocked(ownerId, blockedUserId) {
+      return exists(/databases/$(database)/documents/users/$(ownerId)/blocks/$(blockedUserId));
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    match /users/{userId} {
+      function getEditableProfileKeys() {
+        return ['displayName', 'searchPrefixes', 'country', 'language', 'timeZone', 'autoTranslate',
+          'notificationsEnabled'];
+      }
+
+      function isValidProfile(profile) {
+        return isText(profile.displayName, 1, 60)
+          && profile.searchPrefixes is list && profile.searchPrefixes.size() <= 200
+          && profile.searchPrefixes.join('').size() <= 5000
+          && profile.country.matches('[A-Z]{2}')
+          && isLanguage(profile.language)
+          && isText(profile.timeZone, 1, 64)
+          && profile.autoTranslate is bool
+          && profile.notificationsEnabled is bool;
+      }
+
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && request.query.limit <= 25;
+      allow create: if isUser(userId)
+        && request.resource.data.keys().hasOnly(getEditableProfileKeys().concat(['createdAt']))
+        && request.resource.data.createdAt == request.time
+        && isValidProfile(request.resource.data);
+      allow update: if isUser(userId)
+        && getChangedKeys().hasOnly(getEditableProfileKeys())
+        && isValidProfile(request.resource.data);
+
+      match /blocks/{blockedUserId} {
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId) && blockedUserId != userId
+          && request.resource.data == {'createdAt': request.time};
+      }
+
+      match /readMarkers/{conversationId} {
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && request.resource.data.keys().hasOnly(['readCount', 'updatedAt'])
+          && request.resource.data.updatedAt == request.time
+          && request.resource.data.readCount is int
+          && request.resource.data.readCount >= (resource == null ? 0 : resource.data.readCount);
+      }
+
+      match /pushTokens/{deviceId} {
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && request.resource.data.keys().hasOnly(['token', 'updatedAt'])
+          && request.resource.data.updatedAt == request.time
+          && isText(request.resource.data.token, 1, 4096);
+      }
+    }
+
+    match /conversations/{conversationId} {
+      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        function getConversation() {
+          return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+        }
+
+        function isOpenConversation(conversation) {
+          let ids = conversation.memberIds;
+          return request.auth.uid in ids
+            && !conversation.get(['members', ids[0], 'isDeleted'], false)
+            && !conversation.get(['members', ids[1], 'isDeleted'], false)
+            && !hasBlocked(ids[0], ids[1])
+            && !hasBlocked(ids[1], ids[0]);
+        }
+
+        function hasOnlyMessageKeys(message, contentKeys) {
+          return message.keys().hasOnly(contentKeys.concat(['clientId', 'conversationId', 'senderId', 'kind',
+            'body', 'sourceLang', 'translations', 'sentAt', 'status']));
+        }
+
+        function hasValidContent(message, memberIds) {
+          return (message.kind == 'text' && hasOnlyMessageKeys(message, []) && message.body != '')
+            || (message.kind == 'image' && hasOnlyMessageKeys(message, ['attachmentUrl'])
+              && isChatPhotoUrl(message.attachmentUrl, conversationId))
+            || (message.kind == 'listing' && hasOnlyMessageKeys(message, ['listingRef'])
+              && isAllowedListingRef(message.listingRef, memberIds));
+        }
+
+        function isValidMessage(message, conversation) {
+          return isUser(message.senderId)
+            && message.clientId == messageId
+            && messageId.matches('[A-Za-z0-9-]{1,64}')
+            && message.conversationId == conversationId
+            && isText(message.body, 0, 4000)
+            && isLanguage(message.sourceLang)
+            && message.translations == {}
+            && message.sentAt == request.time
+            && message.status == 'sent'
+            && hasValidContent(message, conversation.memberIds)
+            && isOpenConversation(conversation);
+        }
+
+        // Chat is evidence: no client updates or deletes a message.
+        allow read: if isSignedIn() && request.auth.uid in getConversation().memberIds;
+        allow create: if isSignedIn() && isValidMessage(request.resource.data, getConversation());
+      }
+    }
+
+    function isChatPhotoUrl(url, conversationId) {
+      return false;
+    }
+
+    function isAllowedListingRef(listingRef, memberIds) {
+      return false;
+    }
+  }
+}

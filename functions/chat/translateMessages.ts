@@ -1,0 +1,42 @@
+import { AppError, type Conversation, type Message, type TranslateMessagesInput } from "@hatchport/domain";
+
+import { decodeSnapshot, getDatabase } from "../common/firestore";
+import { enforceRateLimit, type RateLimit } from "../common/rateLimit";
+import type { Translator } from "../translation";
+import { updateConversationSummary } from "./conversationSummary";
+import { getConversationRef, getMessageRef } from "./references";
+import { storeTranslation } from "./storeTranslation";
+
+export const MESSAGE_TRANSLATION_LIMIT: RateLimit = { name: "messageTranslation", maxPerHour: 3000 };
+
+/** Translates the requested messages that lack `language`, and returns all of them as now stored. */
+export async function translateMessages(
+  translator: Translator,
+  callerId: string,
+  { conversationId, messageIds, language }: TranslateMessagesInput,
+): Promise<Message[]> {
+  const [conversationSnapshot, ...messageSnapshots] = await getDatabase().getAll(
+    getConversationRef(conversationId),
+    ...messageIds.map((messageId) => getMessageRef(conversationId, messageId)),
+  );
+  const conversation = decodeSnapshot<Conversation>(conversationSnapshot);
+  if (!conversation?.memberIds.includes(callerId)) {
+    throw new AppError("forbidden", `userId=${callerId} is not a member of conversationId=${conversationId}`);
+  }
+
+  const messages = messageSnapshots.flatMap((snapshot) => decodeSnapshot<Message>(snapshot) ?? []);
+  const untranslated = messages.filter((message) => message.body && !message.translations[language]);
+  if (untranslated.length === 0) return messages;
+
+  await enforceRateLimit(callerId, MESSAGE_TRANSLATION_LIMIT, untranslated.length);
+  const results = await Promise.all(
+    messages.map((message) =>
+      untranslated.includes(message)
+        ? storeTranslation(translator, conversation, message, language)
+        : message,
+    ),
+  );
+  const latest = untranslated.find((message) => message.id === conversation.lastMessage?.id);
+  if (latest) await updateConversationSummary(conversationId, latest.id);
+  return results;
+}

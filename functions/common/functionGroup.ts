@@ -1,0 +1,2 @@
+/** Cloud Functions by their deployed name. */
+export type FunctionGroup = Record<string, (...parameters: never[]) => unknown>;

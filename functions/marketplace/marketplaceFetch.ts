@@ -1,0 +1,2 @@
+/** The HTTP client for marketplace pages. */
+export type MarketplaceFetch = (url: string, init: RequestInit) => Promise<Response>;

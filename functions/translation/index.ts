@@ -1,0 +1,3 @@
+export { TRANSLATION_RUNTIME_OPTIONS } from "./runtimeOptions";
+export { translateText } from "./translateText";
+export type { Translator } from "./translator";
