@@ -1,0 +1,3 @@
+export default function DealsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LiveScreen(): null {
+  return null;
+}

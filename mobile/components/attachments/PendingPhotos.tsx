@@ -1,0 +1,3 @@
+export function PendingPhotos(_props: { conversationId: string }): null {
+  return null;
+}

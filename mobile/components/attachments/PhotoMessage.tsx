@@ -1,0 +1,5 @@
+import type { Message } from "@hatchport/domain";
+
+export function PhotoMessage(_props: { message: Message }): null {
+  return null;
+}

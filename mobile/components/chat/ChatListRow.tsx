@@ -1,0 +1,75 @@
+import { formatMessagePreview, getOtherMemberId } from "@hatchport/domain";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Avatar, Text } from "@/components/core";
+import type { ChatSummary } from "@/hooks/chat/useConversations";
+import { useProfile } from "@/hooks/useAppContext";
+import { formatRecentInstant } from "@/utils/dateFormat";
+import { getTraderName } from "@/utils/traderName";
+
+const MAX_BADGE_COUNT = 99;
+
+function usePreviewText({ lastMessage, members }: ChatSummary): string {
+  const { t } = useTranslation();
+  const reader = useProfile();
+  if (!lastMessage) return "";
+  const text = formatMessagePreview(lastMessage, {
+    reader,
+    senderName: getTraderName(members[lastMessage.senderId], t),
+    getText: (key, params) => t(key, { ...params, defaultValue: key }),
+  });
+  const isOwn = lastMessage.senderId === reader.id && !lastMessage.dealEventType;
+  return isOwn ? t("chat.preview.own", { text }) : text;
+}
+
+export const ChatListRow = memo(function ChatListRow({ chat }: { chat: ChatSummary }): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const previewText = usePreviewText(chat);
+  const otherMember = chat.members[getOtherMemberId(chat.id, profile.id)];
+  const isUnread = chat.unreadCount > 0;
+  return (
+    <Pressable
+      role="button"
+      testID="chat-row"
+      onPress={() => router.push(`/chat/${chat.id}`)}
+      className="flex-row items-center gap-3 pl-gutter active:bg-field"
+    >
+      <Avatar trader={otherMember} size={60} />
+      <View className="min-h-[84px] flex-1 justify-center gap-1 border-b border-field py-3 pr-gutter">
+        <View className="flex-row items-center gap-2">
+          <Text variant="heading" numberOfLines={1} className="flex-1">
+            {getTraderName(otherMember, t)}
+          </Text>
+          <Text variant="caption" color={isUnread ? "accent" : "muted"}>
+            {formatRecentInstant(chat.lastMessageAt, profile.language)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant={isUnread ? "strong" : "detail"}
+            color={isUnread ? "ink" : "muted"}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {previewText}
+          </Text>
+          {isUnread && (
+            <View
+              role="img"
+              aria-label={t("chat.unread", { count: chat.unreadCount })}
+              className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary px-1.5"
+            >
+              <Text variant="label" color="on-primary">
+                {chat.unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : chat.unreadCount}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+});

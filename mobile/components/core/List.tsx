@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+
+/** FlashList would otherwise keep the scroll position when a row moves to the top, and so hide that row. */
+const POSITION_OPTIONS = { disabled: true };
+
+function getRowId(row: { id: string }): string {
+  return row.id;
+}
+
+/** A virtualized list of rows with ids. */
+export function List<Row extends { id: string }>(props: FlashListProps<Row>): ReactElement {
+  return (
+    <FlashList
+      keyExtractor={getRowId}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      {...props}
+    />
+  );
+}

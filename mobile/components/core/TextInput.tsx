@@ -1,0 +1,22 @@
+import { clsx } from "clsx";
+import type { ReactElement, Ref } from "react";
+import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from "react-native";
+
+import { usePalette } from "@/hooks/usePalette";
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+}
+
+/** An input without a box, in the app's type and colours. */
+export function TextInput({ className, ...props }: TextInputProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <NativeTextInput
+      placeholderTextColor={palette.muted}
+      cursorColor={palette.accent}
+      className={clsx("min-w-0 flex-1 font-sans text-[16px] text-ink web:outline-none", className)}
+      {...props}
+    />
+  );
+}

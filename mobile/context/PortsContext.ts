@@ -1,0 +1,5 @@
+import { createContext } from "react";
+
+import type { AppPorts } from "@/types/ports";
+
+export const PortsContext = createContext<AppPorts | undefined>(undefined);

@@ -1,0 +1,3 @@
+export function useWaitingDealCount(): number {
+  return 0;
+}

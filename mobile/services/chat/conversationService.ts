@@ -1,0 +1,98 @@
+import { getConversationId, getOtherMemberId, type Conversation, type ReadMarker } from "@hatchport/domain";
+import { collection, doc, query, serverTimestamp, setDoc, where } from "firebase/firestore";
+
+import { callFunction } from "../firebase/callFunction";
+import type { Session } from "../session";
+import type { MirroredCollection } from "../sync/mirror";
+import { BLOCKS } from "./blockService";
+
+export const CONVERSATIONS: MirroredCollection<Conversation> = {
+  name: "conversations",
+  getSortKey: (conversation) => conversation.lastMessageAt,
+  getSearchText({ id, members, lastMessage }, userId) {
+    const translations = Object.values(lastMessage?.translations ?? {});
+    return [members[getOtherMemberId(id, userId)].displayName, lastMessage?.body, ...translations].join(" ");
+  },
+  createQuery: ({ firestore, userId }) =>
+    query(collection(firestore, "conversations"), where("memberIds", "array-contains", userId)),
+};
+
+export const READ_MARKERS: MirroredCollection<ReadMarker> = {
+  name: "readMarkers",
+  getSortKey: (marker) => marker.updatedAt,
+  createQuery: ({ firestore, userId }) => collection(firestore, "users", userId, "readMarkers"),
+};
+
+/** The `updatedAt` of a local read marker that the server has not confirmed. */
+const UNCONFIRMED = 0;
+
+const IS_NOT_BLOCKED = `NOT EXISTS (
+  SELECT 1 FROM documents AS block WHERE block.collection = '${BLOCKS.name}'
+  AND block.id IN (documents.data->>'$.memberIds[0]', documents.data->>'$.memberIds[1]'))`;
+
+export interface ChatSummary extends Conversation {
+  unreadCount: number;
+}
+
+/** Lists the conversations that have a message and are not blocked, most recent first. */
+export async function listChats(session: Session, searchText: string, limit: number): Promise<ChatSummary[]> {
+  const where = `data->'lastMessage' IS NOT NULL AND ${IS_NOT_BLOCKED}`;
+  const conversations = await session.store.listDocuments(CONVERSATIONS, { where, searchText, limit });
+  const markers = await session.store.getDocuments(
+    READ_MARKERS,
+    conversations.map(({ id }) => id),
+  );
+  const readCounts = new Map(markers.map((marker) => [marker.id, marker.readCount]));
+  return conversations.map((conversation) => ({
+    ...conversation,
+    unreadCount: Math.max(
+      0,
+      conversation.receivedCounts[session.userId] - (readCounts.get(conversation.id) ?? 0),
+    ),
+  }));
+}
+
+export async function countUnreadChats({ store, userId }: Session): Promise<number> {
+  const [{ chatCount }] = await store.executeSql<{ chatCount: number }>(
+    `SELECT count(*) AS chatCount FROM documents
+     LEFT JOIN documents AS marker ON marker.collection = ? AND marker.id = documents.id
+     WHERE documents.collection = ? AND documents.data->>? > coalesce(marker.data->>'readCount', 0)
+     AND ${IS_NOT_BLOCKED}`,
+    [READ_MARKERS.name, CONVERSATIONS.name, `$.receivedCounts."${userId}"`],
+  );
+  return chatCount;
+}
+
+/** Returns the id of the conversation with `otherUserId`, asking the server to create it if needed. */
+export async function openConversation(session: Session, otherUserId: string): Promise<string> {
+  const conversationId = getConversationId(session.userId, otherUserId);
+  if (!(await session.store.getDocument(CONVERSATIONS, conversationId))) {
+    await callFunction(session, "openConversation", { otherUserId });
+  }
+  return conversationId;
+}
+
+function uploadReadMarker({ firestore, userId }: Session, { id, readCount }: ReadMarker): void {
+  const markerRef = doc(firestore, "users", userId, "readMarkers", id);
+  // The rules refuse a count below that of another device, whose marker then arrives through the mirror.
+  setDoc(markerRef, { readCount, updatedAt: serverTimestamp() }).catch(() => {});
+}
+
+/** Marks every counted message as read, on this device at once and on the server when it is reachable. */
+export async function markConversationRead(session: Session, conversation: Conversation): Promise<void> {
+  const readCount = conversation.receivedCounts[session.userId];
+  const stored = await session.store.getDocument(READ_MARKERS, conversation.id);
+  if (readCount <= (stored?.readCount ?? 0)) return;
+  const marker = { id: conversation.id, readCount, updatedAt: UNCONFIRMED };
+  await session.store.putDocuments(READ_MARKERS, [marker]);
+  uploadReadMarker(session, marker);
+}
+
+/** Sends the markers of chats that were read offline before the last restart. */
+export async function uploadUnconfirmedReadMarkers(session: Session): Promise<void> {
+  const markers = await session.store.listDocuments(READ_MARKERS, {
+    where: "sort_key = ?",
+    parameters: [UNCONFIRMED],
+  });
+  for (const marker of markers) uploadReadMarker(session, marker);
+}

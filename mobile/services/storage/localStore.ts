@@ -1,0 +1,149 @@
+import { normalizeSearchText } from "@hatchport/domain";
+
+import type { SqlDatabase, SqlValue } from "./sqlDatabase";
+
+const SCHEMA_STATEMENTS = [
+  `CREATE TABLE IF NOT EXISTS documents (
+     collection TEXT NOT NULL, id TEXT NOT NULL, sort_key REAL NOT NULL, search_text TEXT NOT NULL,
+     data TEXT NOT NULL, PRIMARY KEY (collection, id))`,
+  "CREATE INDEX IF NOT EXISTS documents_by_sort_key ON documents (collection, sort_key, id)",
+  "CREATE TABLE IF NOT EXISTS key_values (key TEXT PRIMARY KEY, data TEXT NOT NULL)",
+];
+
+/** Describes one kind of JSON document in the `documents` table. */
+export interface LocalCollection<Document> {
+  name: string;
+  /** The indexed default order, largest first. */
+  getSortKey(document: Document): number;
+  getSearchText?(document: Document, userId: string): string;
+}
+
+export interface ListOptions {
+  /** A SQL condition on `data`, such as `data->>'status' = ?`. Values go in `parameters`. */
+  where?: string;
+  parameters?: SqlValue[];
+  /** Typed text. Each of its words must occur in the document's search text. */
+  searchText?: string;
+  orderBy?: string;
+  limit?: number;
+}
+
+/** One account's data on this device. Statements run in the order in which they were requested. */
+export class LocalStore {
+  private readonly listeners = new Set<(collectionName: string) => void>();
+  private lastStatement: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly database: SqlDatabase,
+    private readonly userId: string,
+  ) {}
+
+  static async open(database: SqlDatabase, userId: string): Promise<LocalStore> {
+    for (const statement of SCHEMA_STATEMENTS) await database.execute(statement, []);
+    return new LocalStore(database, userId);
+  }
+
+  executeSql<Row>(statement: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    const rows = this.lastStatement.then(() => this.database.execute<Row>(statement, parameters));
+    // The caller receives the failure; later statements still run.
+    this.lastStatement = rows.catch(() => {});
+    return rows;
+  }
+
+  async listDocuments<Document>(
+    collection: LocalCollection<Document>,
+    {
+      where = "TRUE",
+      parameters = [],
+      searchText = "",
+      orderBy = "sort_key DESC, id DESC",
+      limit = -1,
+    }: ListOptions = {},
+  ): Promise<Document[]> {
+    const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
+    const wordConditions = " AND instr(search_text, ?) > 0".repeat(words.length);
+    const rows = await this.executeSql<{ data: string }>(
+      `SELECT data FROM documents WHERE collection = ? AND (${where})${wordConditions} ORDER BY ${orderBy} LIMIT ?`,
+      [collection.name, ...parameters, ...words, limit],
+    );
+    return rows.map((row) => JSON.parse(row.data));
+  }
+
+  /** Returns those of `ids` that are stored, in no particular order. */
+  async getDocuments<Document>(collection: LocalCollection<Document>, ids: string[]): Promise<Document[]> {
+    const where = "id IN (SELECT value FROM json_each(?))";
+    return this.listDocuments(collection, { where, parameters: [JSON.stringify(ids)], orderBy: "id" });
+  }
+
+  async getDocument<Document>(collection: LocalCollection<Document>, id: string): Promise<Document | null> {
+    const [document] = await this.getDocuments(collection, [id]);
+    return document ?? null;
+  }
+
+  async putDocuments<Document extends { id: string }>(
+    collection: LocalCollection<Document>,
+    documents: Document[],
+  ): Promise<void> {
+    if (documents.length === 0) return;
+    const rows = documents.map((document) => ({
+      id: document.id,
+      sortKey: collection.getSortKey(document),
+      searchText: normalizeSearchText(collection.getSearchText?.(document, this.userId) ?? ""),
+      document,
+    }));
+    await this.executeSql(
+      `INSERT OR REPLACE INTO documents
+       SELECT ?, value->>'id', value->>'sortKey', value->>'searchText', value->'document' FROM json_each(?)`,
+      [collection.name, JSON.stringify(rows)],
+    );
+    this.emitChange(collection.name);
+  }
+
+  async removeDocuments<Document>(collection: LocalCollection<Document>, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.executeSql(
+      "DELETE FROM documents WHERE collection = ? AND id IN (SELECT value FROM json_each(?))",
+      [collection.name, JSON.stringify(ids)],
+    );
+    this.emitChange(collection.name);
+  }
+
+  /** Makes `documents` the whole content of `collection`. */
+  async replaceDocuments<Document extends { id: string }>(
+    collection: LocalCollection<Document>,
+    documents: Document[],
+  ): Promise<void> {
+    const removal = this.executeSql(
+      "DELETE FROM documents WHERE collection = ? AND id NOT IN (SELECT value FROM json_each(?))",
+      [collection.name, JSON.stringify(documents.map((document) => document.id))],
+    );
+    await Promise.all([removal, this.putDocuments(collection, documents)]);
+    this.emitChange(collection.name);
+  }
+
+  async getValue<Value>(key: string): Promise<Value | undefined> {
+    const [row] = await this.executeSql<{ data: string }>("SELECT data FROM key_values WHERE key = ?", [key]);
+    return row && JSON.parse(row.data);
+  }
+
+  async setValue(key: string, value: unknown): Promise<void> {
+    await this.executeSql("INSERT OR REPLACE INTO key_values VALUES (?, ?)", [key, JSON.stringify(value)]);
+  }
+
+  /** Erases everything that this account stored on the device. */
+  async eraseAll(): Promise<void> {
+    for (const statement of ["DELETE FROM documents", "DELETE FROM key_values", "VACUUM"]) {
+      await this.executeSql(statement);
+    }
+  }
+
+  /** Calls `listener` after each write to a collection. Returns the function that unsubscribes. */
+  subscribe(listener: (collectionName: string) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private emitChange(collectionName: string): void {
+    for (const listener of this.listeners) listener(collectionName);
+  }
+}

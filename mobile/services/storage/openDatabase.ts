@@ -1,0 +1,1 @@
+export { openSqliteFile as openDatabase } from "./openSqliteFile";

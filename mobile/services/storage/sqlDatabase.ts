@@ -1,0 +1,6 @@
+export type SqlValue = string | number | null;
+
+/** One account's SQLite database. Each statement is atomic. */
+export interface SqlDatabase {
+  execute<Row>(statement: string, parameters: SqlValue[]): Promise<Row[]>;
+}

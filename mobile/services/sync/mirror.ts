@@ -1,0 +1,186 @@
+import {
+  documentId,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+  type Query,
+  type QueryConstraint,
+  type QuerySnapshot,
+} from "firebase/firestore";
+
+import type { Session } from "../session";
+import type { LocalCollection } from "../storage/localStore";
+import { retryWithBackoff, waitForDelay } from "./backoff";
+import { decodeSnapshot, listenToSnapshots, type Unsubscribe } from "./listen";
+
+const FIRST_PAGE_SIZE = 40;
+const BACKFILL_PAGE_SIZE = 400;
+/** Lets the first page render before older pages compete for the thread. */
+const BACKFILL_DELAY_MS = 750;
+/** The longest that a write is assumed to commit after its server timestamp was taken. */
+const COMMIT_LAG_MS = 60_000;
+
+export interface MirroredDocument {
+  id: string;
+  updatedAt: number;
+}
+
+/** A query that is copied whole into SQLite. Each write must set `updatedAt`, and nothing is hard-deleted. */
+export interface MirroredCollection<Document extends MirroredDocument> extends LocalCollection<Document> {
+  createQuery(session: Session): Query;
+}
+
+export interface MirrorStatus {
+  /** `partial` means that the newest documents are stored and older ones are still loading. */
+  phase: "empty" | "partial" | "complete";
+  error?: Error;
+}
+
+interface MirrorProgress {
+  phase: MirrorStatus["phase"];
+  /** The largest `updatedAt` that is stored. */
+  syncedUntil: number;
+  /** The oldest stored document, while the phase is `partial`. */
+  backfillCursor?: MirroredDocument;
+}
+
+/** Keeps one collection in step with Firestore, reading only what changed since the previous run. */
+export class Mirror<Document extends MirroredDocument> {
+  private progress: MirrorProgress = { phase: "empty", syncedUntil: 0 };
+  /** The `updatedAt` of each document that this run has stored. */
+  private readonly storedVersions = new Map<string, number>();
+  private readonly lifetime = new AbortController();
+  private stopListening: Unsubscribe | undefined;
+
+  constructor(
+    private readonly session: Session,
+    private readonly collection: MirroredCollection<Document>,
+  ) {}
+
+  start(): Unsubscribe {
+    void this.synchronize();
+    return () => {
+      this.lifetime.abort();
+      this.stopListening?.();
+    };
+  }
+
+  private async synchronize(): Promise<void> {
+    await this.runWithRetry(() => this.restoreProgress());
+    if (this.progress.phase === "empty") await this.runWithRetry(() => this.loadOlderPage(FIRST_PAGE_SIZE));
+    if (this.lifetime.signal.aborted) return;
+
+    const { syncedUntil } = this.progress;
+    await this.listenToChanges(syncedUntil);
+    await waitForDelay(BACKFILL_DELAY_MS);
+    while (this.progress.phase === "partial" && !this.lifetime.signal.aborted) {
+      await this.runWithRetry(() => this.loadOlderPage(BACKFILL_PAGE_SIZE));
+    }
+    if (syncedUntil > 0) await this.runWithRetry(() => this.loadLateCommits(syncedUntil));
+  }
+
+  /** Resolves once the first snapshot is stored. Snapshots are stored strictly in order. */
+  private listenToChanges(syncedUntil: number): Promise<void> {
+    const changes = this.buildQuery(where("updatedAt", ">", Timestamp.fromMillis(syncedUntil)));
+    let lastWrite = Promise.resolve();
+    return new Promise((resolve) => {
+      this.stopListening = listenToSnapshots(changes, {
+        next: (snapshot) => {
+          lastWrite = lastWrite
+            .then(() => this.runWithRetry(() => this.storeChanges(snapshot)))
+            .then(resolve);
+        },
+        error: (error) => this.publishStatus(error),
+      });
+    });
+  }
+
+  private async storeChanges(snapshot: QuerySnapshot): Promise<void> {
+    const [newest] = await this.storeSnapshot(snapshot);
+    if (newest)
+      await this.saveProgress({ syncedUntil: Math.max(newest.updatedAt, this.progress.syncedUntil) });
+    else this.publishStatus();
+  }
+
+  private async loadOlderPage(pageSize: number): Promise<void> {
+    const { backfillCursor: cursor } = this.progress;
+    const position = cursor ? [startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id)] : [];
+    const page = await getDocsFromServer(this.buildQuery(...position, limit(pageSize)));
+    const [newest] = await this.storeSnapshot(page);
+    const syncedUntil = Math.max(newest?.updatedAt ?? 0, this.progress.syncedUntil);
+    if (page.size < pageSize) return this.saveProgress({ phase: "complete", syncedUntil });
+    const { id, updatedAt } = decodeSnapshot<Document>(page.docs[pageSize - 1]);
+    return this.saveProgress({ phase: "partial", syncedUntil, backfillCursor: { id, updatedAt } });
+  }
+
+  /**
+   * A write can commit after one with a later timestamp. If the previous run ended between the two, the
+   * listener never sees it, so this compares counts just below `syncedUntil` and reloads on a mismatch.
+   */
+  private async loadLateCommits(syncedUntil: number): Promise<void> {
+    const since = syncedUntil - COMMIT_LAG_MS;
+    const recent = this.buildQuery(
+      where("updatedAt", ">=", Timestamp.fromMillis(since)),
+      where("updatedAt", "<=", Timestamp.fromMillis(syncedUntil)),
+    );
+    const serverCount = (await getCountFromServer(recent)).data().count;
+    const [{ localCount }] = await this.session.store.executeSql<{ localCount: number }>(
+      "SELECT count(*) AS localCount FROM documents WHERE collection = ? AND data->>'updatedAt' BETWEEN ? AND ?",
+      [this.collection.name, since, syncedUntil],
+    );
+    if (serverCount !== localCount) await this.storeSnapshot(await getDocsFromServer(recent));
+  }
+
+  /** Stores and returns, newest first, the committed documents that are newer than their stored version. */
+  private async storeSnapshot({ docs }: QuerySnapshot): Promise<Document[]> {
+    if (this.lifetime.signal.aborted) return [];
+    const documents = docs
+      .filter((snapshot) => !snapshot.metadata.hasPendingWrites)
+      .filter(
+        (snapshot) => snapshot.get("updatedAt").toMillis() > (this.storedVersions.get(snapshot.id) ?? 0),
+      )
+      .map(decodeSnapshot<Document>);
+    for (const { id, updatedAt } of documents) this.storedVersions.set(id, updatedAt);
+    try {
+      await this.session.store.putDocuments(this.collection, documents);
+    } catch (error) {
+      for (const { id } of documents) this.storedVersions.delete(id);
+      throw error;
+    }
+    return documents;
+  }
+
+  private buildQuery(...constraints: QueryConstraint[]): Query {
+    const newestFirst = [orderBy("updatedAt", "desc"), orderBy(documentId(), "desc")];
+    return query(this.collection.createQuery(this.session), ...newestFirst, ...constraints);
+  }
+
+  private async restoreProgress(): Promise<void> {
+    this.progress = (await this.session.store.getValue(`mirror/${this.collection.name}`)) ?? this.progress;
+    this.publishStatus();
+  }
+
+  private async saveProgress(changes: Partial<MirrorProgress>): Promise<void> {
+    if (this.lifetime.signal.aborted) return;
+    this.progress = { ...this.progress, ...changes };
+    await this.session.store.setValue(`mirror/${this.collection.name}`, this.progress);
+    this.publishStatus();
+  }
+
+  private publishStatus(error?: Error): void {
+    const { name } = this.collection;
+    const { phase } = this.progress;
+    const current = this.session.mirrorStatuses.getState()[name];
+    if (current?.phase === phase && current.error === error) return;
+    this.session.mirrorStatuses.setState({ [name]: { phase, error } });
+  }
+
+  private runWithRetry(operation: () => Promise<void>): Promise<void> {
+    return retryWithBackoff(operation, this.lifetime.signal, (error) => this.publishStatus(error));
+  }
+}

@@ -1,0 +1,35 @@
+import path from "node:path";
+
+import type { Config } from "tailwindcss";
+import plugin from "tailwindcss/plugin";
+
+import { FONT_FAMILIES, GUTTER, MAX_COLUMN_WIDTH, PALETTES, RADII, type Palette } from "./constants/tokens";
+
+function toCssVariables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]));
+}
+
+const config: Config = {
+  content: [path.join(__dirname, "{app,components}/**/*.{ts,tsx}")],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
+  presets: [require("nativewind/preset")],
+  theme: {
+    extend: {
+      colors: Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--color-${name})`])),
+      fontFamily: FONT_FAMILIES,
+      borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
+      spacing: { gutter: `${GUTTER}px` },
+      maxWidth: { column: `${MAX_COLUMN_WIDTH}px` },
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ":root": toCssVariables(PALETTES.light),
+        "@media (prefers-color-scheme: dark)": { ":root": toCssVariables(PALETTES.dark) },
+      }),
+    ),
+  ],
+};
+
+export default config;

@@ -1,0 +1,6 @@
+import "firebase/auth";
+
+// The package exports this function under the `react-native` condition, but omits it from its public types.
+declare module "firebase/auth" {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

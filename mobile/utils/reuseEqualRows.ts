@@ -1,0 +1,10 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+/** Keeps the object identity of unchanged rows even when their index moves, so memoized rows do not render. */
+export function reuseEqualRows<Row extends { id: string }>(
+  previousRows: Row[] | undefined,
+  nextRows: Row[],
+): Row[] {
+  const previousById = new Map(previousRows?.map((row) => [row.id, row]));
+  return nextRows.map((row) => replaceEqualDeep(previousById.get(row.id), row));
+}
