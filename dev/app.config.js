@@ -1,0 +1,8 @@
+const { expo } = require("../mobile/app.json");
+
+module.exports = {
+  ...expo,
+  ios: { ...expo.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
+  android: { ...expo.android, package: `${expo.android.package}.dev` },
+  plugins: [...expo.plugins, "@config-plugins/react-native-webrtc"],
+};

@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from "@/types/speechRecognizer";
+
+export function createDevSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

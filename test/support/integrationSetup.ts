@@ -1,0 +1,5 @@
+import { afterAll } from "vitest";
+
+import { stopAllClients } from "./clients";
+
+afterAll(stopAllClients);

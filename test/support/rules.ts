@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { initializeTestEnvironment, type RulesTestEnvironment } from "@firebase/rules-unit-testing";
+import { LOOPBACK_HOST, PORTS, ROOT_DIRECTORY } from "@hatchport/dev/stack/settings";
+import { doc, setDoc, type Firestore } from "firebase/firestore";
+import { afterAll, beforeAll, beforeEach } from "vitest";
+
+export const SIGNED_OUT = null;
+
+/** Loads the real rules into a project of this test file's own, which is emptied before each test. */
+export function setUpRules() {
+  let environment: RulesTestEnvironment;
+  const clients = new Map<string | null, Firestore>();
+
+  beforeAll(async () => {
+    const rules = readFileSync(path.join(ROOT_DIRECTORY, "firestore.rules"), "utf8");
+    environment = await initializeTestEnvironment({
+      projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+      firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules },
+    });
+  });
+  beforeEach(() => environment.clearFirestore());
+  afterAll(() => environment.cleanup());
+
+  function getFirestoreAs(userId: string | null) {
+    if (!clients.has(userId)) {
+      const context = userId
+        ? environment.authenticatedContext(userId)
+        : environment.unauthenticatedContext();
+      clients.set(userId, context.firestore() as unknown as Firestore);
+    }
+    return clients.get(userId)!;
+  }
+
+  return {
+    getFirestoreAs,
+    getRefAs: (userId: string | null, documentPath: string) => doc(getFirestoreAs(userId), documentPath),
+    /** Writes documents, by path, with the rules off. */
+    seedDocuments: (documents: Record<string, object>) =>
+      environment.withSecurityRulesDisabled(async (context) => {
+        const firestore = context.firestore();
+        await Promise.all(Object.entries(documents).map(([key, data]) => setDoc(doc(firestore, key), data)));
+      }),
+  };
+}
