@@ -11,6 +11,8 @@ function toCssVariables(palette: Palette): Record<string, string> {
 
 const config: Config = {
   content: [path.join(__dirname, "{app,components}/**/*.{ts,tsx}")],
+  // No class uses `dark:`. In the default `media` mode, NativeWind throws when the dev server injects styles.
+  darkMode: "class",
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require("nativewind/preset")],
   theme: {

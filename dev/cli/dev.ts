@@ -5,7 +5,7 @@ import { seedIfEmpty } from "../seed";
 import { SEED_PASSWORD, SEED_TRADERS } from "../seed/traders";
 import { startBackend } from "../stack/backend";
 import { EMULATOR_LOG_FILE } from "../stack/emulators";
-import { spawnExpo } from "../stack/expo";
+import { spawnExpo, waitUntilExpoResponds } from "../stack/expo";
 import { assertPortFree, StartupError } from "../stack/prerequisites";
 import { LOOPBACK_HOST, PORTS } from "../stack/settings";
 import { describeDevTranslator } from "../translation";
@@ -42,6 +42,7 @@ async function runDevStack(): Promise<void> {
   const stopEvents = expo ? [stopSignal, once(expo, "exit")] : [stopSignal];
   try {
     await seedIfEmpty();
+    if (expo) await waitUntilExpoResponds(expo);
     printSummary();
     await Promise.race(stopEvents);
   } finally {

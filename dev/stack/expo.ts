@@ -1,7 +1,11 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
-import { ROOT_DIRECTORY } from "./settings";
+import { StartupError } from "./prerequisites";
+import { PORTS, ROOT_DIRECTORY } from "./settings";
+
+const READY_POLL_INTERVAL_MS = 250;
 
 /** Runs the Expo CLI on the dev entry. NativeWind reads its Tailwind config from the working directory. */
 export function spawnExpo(
@@ -19,4 +23,13 @@ export function spawnExpo(
       ...environment,
     },
   });
+}
+
+export async function waitUntilExpoResponds(expo: ChildProcess): Promise<void> {
+  while (expo.exitCode === null && expo.signalCode === null) {
+    const response = await fetch(`http://localhost:${PORTS.expo}/status`).catch(() => undefined);
+    if (response?.ok) return;
+    await sleep(READY_POLL_INTERVAL_MS);
+  }
+  throw new StartupError("Expo stopped before it was ready.");
 }

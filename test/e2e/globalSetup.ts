@@ -1,4 +1,4 @@
-import startTestBackend from "../support/backend";
+import { startTestBackend } from "../support/backend";
 import { startWebApp } from "../support/webApp";
 
 export default async function startStack() {

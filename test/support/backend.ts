@@ -11,8 +11,11 @@ export function isResponding(url: string) {
 }
 
 /** Starts the test backend, unless one already runs on the test ports. Returns the function that stops it. */
-export default async function startTestBackend() {
+export async function startTestBackend(functionsEntry?: string) {
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   if (await isResponding(`${DEV_SERVER_URL}/health`)) return async () => {};
-  return startBackend();
+  return startBackend({ functionsEntry });
 }
+
+/** Vitest's global setup. */
+export default () => startTestBackend();
