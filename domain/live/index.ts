@@ -1,1 +1,3 @@
-export {};
+export * from "./stageLayout";
+export * from "./stream";
+export * from "./streamText";
