@@ -1,1 +1,3 @@
-export {};
+export * from "./currencies";
+export * from "./formatMoney";
+export * from "./parseAmount";

@@ -1,0 +1,2 @@
+export * from "./AmountField";
+export * from "./CurrencyField";
