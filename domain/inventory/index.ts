@@ -1,1 +1,2 @@
-export {};
+export * from "./csv";
+export * from "./item";
