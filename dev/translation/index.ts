@@ -1,20 +1,11 @@
 import type { Translator } from "@hatchport/functions/translation";
 
-/** A text that contains this word makes the phrasebook fail. */
-export const FAILURE_TRIGGER = "failtranslation";
+import { createPhrasebookTranslator } from "./phrasebook";
 
-const PHRASES: Record<string, string>[] = [
-  { en: "Is she eating?", de: "Frisst sie?", es: "¿Está comiendo?" },
-];
+export { FAILURE_TRIGGER } from "./phrasebook";
 
 export function createDevTranslator(): Translator {
-  return {
-    async translate(text, sourceLanguage, targetLanguage) {
-      if (text.includes(FAILURE_TRIGGER)) throw new Error(`text contains ${FAILURE_TRIGGER}`);
-      const phrase = PHRASES.find((entry) => entry[sourceLanguage] === text);
-      return phrase?.[targetLanguage] ?? `[stand-in ${targetLanguage}] ${text}`;
-    },
-  };
+  return createPhrasebookTranslator();
 }
 
 export function describeDevTranslator(): string {

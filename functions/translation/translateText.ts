@@ -1,9 +1,10 @@
 import { runWithTimeout, type Language, type Translatable } from "@hatchport/domain";
 import * as logger from "firebase-functions/logger";
 
-import type { Translator } from "./translator";
-
-const TRANSLATION_TIMEOUT_MS = 20_000;
+import { prepareText, type PreparedText } from "./prepareText";
+import { restorePieces } from "./protection/template";
+import { hasWords } from "./sentences";
+import { TRANSLATION_TIMEOUT_MS, type Translator } from "./translator";
 
 export interface TranslationRequest {
   text: string;
@@ -13,25 +14,42 @@ export interface TranslationRequest {
   listingMorphs?: string[];
 }
 
-/** Translates `text` into each target language. A failure or timeout sets `translationFailed`. */
+async function translatePreparedText(
+  translator: Translator,
+  { template, pieces, language }: PreparedText,
+  targetLanguage: Language,
+): Promise<string> {
+  const translation = translator.translate(template, language, targetLanguage);
+  return restorePieces({ template: await runWithTimeout(translation, TRANSLATION_TIMEOUT_MS), pieces });
+}
+
+/**
+ * Translates `text` into each target language other than its own, leaving its protected pieces unchanged.
+ * An engine error, a timeout or a damaged piece omits that language and sets `translationFailed`.
+ */
 export async function translateText(
   translator: Translator,
-  { text, senderLanguage, targetLanguages }: TranslationRequest,
+  { text, senderLanguage, targetLanguages, listingMorphs }: TranslationRequest,
 ): Promise<Required<Translatable>> {
+  const source = await prepareText(text, senderLanguage, listingMorphs);
   const result: Required<Translatable> = {
-    sourceLang: senderLanguage,
+    sourceLang: source.language,
     translations: {},
     translationFailed: false,
   };
-  for (const language of new Set(targetLanguages)) {
-    if (language === senderLanguage) continue;
+
+  async function addTranslation(language: Language): Promise<void> {
     try {
-      const translation = translator.translate(text, senderLanguage, language);
-      result.translations[language] = await runWithTimeout(translation, TRANSLATION_TIMEOUT_MS);
+      result.translations[language] = hasWords(source.template)
+        ? await translatePreparedText(translator, source, language)
+        : text;
     } catch (error) {
-      logger.warn(`Translation ${senderLanguage}->${language} failed`, error);
+      logger.warn(`Translation ${source.language}->${language} failed`, error);
       result.translationFailed = true;
     }
   }
+
+  const languages = [...new Set(targetLanguages)].filter((language) => language !== source.language);
+  await Promise.all(languages.map(addTranslation));
   return result;
 }

@@ -1,0 +1,65 @@
+import { PLACEHOLDER_PATTERN } from "../translator";
+import { mergeSpans, type TextSpan } from "./textSpan";
+
+export interface ProtectedText {
+  /** The text with `{index}` in place of each piece. */
+  template: string;
+  pieces: string[];
+}
+
+/** An engine rightly writes "two" or "March" with digits in Japanese. A larger number is taken as invented. */
+const MAX_ENGINE_NUMBER = 12;
+/** A placeholder or number, and the one after it when only a space or number punctuation is between them. */
+const ADJACENT_TOKENS = /(\{\d+\}|\d+)(?=(?: *|[.,])(\{\d+\}|\d+))/g;
+
+export function createTemplate(text: string, spans: TextSpan[]): ProtectedText {
+  const pieces: string[] = [];
+  let template = "";
+  let offset = 0;
+  for (const { start, end } of mergeSpans(text, spans)) {
+    template += `${text.slice(offset, start)}{${pieces.length}}`;
+    pieces.push(text.slice(start, end));
+    offset = end;
+  }
+  return { template: template + text.slice(offset), pieces };
+}
+
+function fillTemplate({ template, pieces }: ProtectedText): string {
+  return template.replace(PLACEHOLDER_PATTERN, (_placeholder, index: string) => pieces[Number(index)]);
+}
+
+function assertEachPieceOnce({ template, pieces }: ProtectedText): void {
+  const indexes = Array.from(template.matchAll(PLACEHOLDER_PATTERN), (match) => Number(match[1]));
+  indexes.sort((first, second) => first - second);
+  if (indexes.length !== pieces.length || indexes.some((value, index) => value !== index)) {
+    throw new Error(`Expected each of ${pieces.length} placeholders once, received [${indexes.join(", ")}]`);
+  }
+}
+
+function assertNoInventedNumber({ template }: ProtectedText): void {
+  const engineText = template.replace(PLACEHOLDER_PATTERN, " ").normalize("NFKC");
+  for (const [number] of engineText.matchAll(/\d+(?:[.,]\d+)*/g)) {
+    if (/\D/.test(number) || Number(number) > MAX_ENGINE_NUMBER) {
+      throw new Error("The translation contains a number that is not in the source");
+    }
+  }
+}
+
+/** "2 for 500" must not become "2 500" or "2,500". */
+function assertNoJoinedNumbers({ template, pieces }: ProtectedText): void {
+  for (const [, first, second] of template.matchAll(ADJACENT_TOKENS)) {
+    const [left, right] = [first, second].map((token) => fillTemplate({ template: token, pieces }));
+    if (/\d$/.test(left) && /^\d/.test(right)) {
+      throw new Error(`The translation joins ${first} and ${second} into one number`);
+    }
+  }
+}
+
+/** Puts the pieces back into a translated template. Throws if the result could show a wrong figure. */
+export function restorePieces(translation: ProtectedText): string {
+  if (translation.template.trim() === "") throw new Error("The translation is empty");
+  assertEachPieceOnce(translation);
+  assertNoInventedNumber(translation);
+  assertNoJoinedNumbers(translation);
+  return fillTemplate(translation);
+}

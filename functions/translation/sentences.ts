@@ -1,0 +1,33 @@
+import type { Language } from "@hatchport/domain";
+
+const FULL_WIDTH_SENTENCE_GAP = /(?<=[。！？]) /g;
+
+function splitSentences(line: string, segmenter: Intl.Segmenter): string[] {
+  return Array.from(segmenter.segment(line), ({ segment }) => segment.trim()).filter(Boolean);
+}
+
+export function hasWords(template: string): boolean {
+  return /\p{L}/u.test(template);
+}
+
+/**
+ * Passes the sentences of `template` that have words to `translateBatch`, which returns one translation for
+ * each. Line breaks, indentation and the other sentences stay as they are.
+ */
+export async function translateBySentence(
+  template: string,
+  language: Language,
+  translateBatch: (sentences: string[]) => Promise<string[]>,
+): Promise<string> {
+  const segmenter = new Intl.Segmenter(language, { granularity: "sentence" });
+  const lines = template.split("\n").map((text) => ({ text, sentences: splitSentences(text, segmenter) }));
+  const batch = [...new Set(lines.flatMap(({ sentences }) => sentences))].filter(hasWords);
+  const results = await translateBatch(batch);
+  const translations = new Map(batch.map((sentence, index) => [sentence, results[index]]));
+
+  const translatedLines = lines.map(({ text, sentences }) => {
+    const translation = sentences.map((sentence) => translations.get(sentence) ?? sentence).join(" ");
+    return text.replace(text.trim(), () => translation.replace(FULL_WIDTH_SENTENCE_GAP, ""));
+  });
+  return translatedLines.join("\n");
+}
