@@ -3,6 +3,7 @@ import * as z from "zod";
 import type { ListingRef } from "../chat";
 import { AppError } from "../common";
 import { languageSchema, type Language } from "../languages";
+import type { ReplayInfo } from "../replays";
 import type { TraderSummary } from "../users";
 import type { StageLayout } from "./stageLayout";
 
@@ -42,6 +43,7 @@ export interface Stream extends StreamDetails {
   startedAt?: number;
   endedAt?: number;
   replayUrl?: string;
+  replay?: ReplayInfo;
 }
 
 /** The document `streams/{id}/history/{entryId}`: the whole stage after each change, from offset 0. */

@@ -1,1 +1,2 @@
-export {};
+export * from "./playback";
+export * from "./replay";
