@@ -133,11 +133,43 @@ service cloud.firestore {
     }
 
     function isChatPhotoUrl(url, conversationId) {
-      return false;
+      return url.matches('media://chats/[A-Za-z0-9_-]{1,200}/[A-Za-z0-9_-]{1,200}')
+        && url.split('/')[3] == conversationId;
+    }
+
+    // The sender gives only the address. The server writes the title, price and picture.
+    function isMarketplaceListingRef(listingRef) {
+      return listingRef.keys().hasOnly(['source', 'url', 'title'])
+        && listingRef.title in ['', listingRef.url]
+        && listingRef.url.matches(
+          'https://(www[.])?morphmarket[.]com/[a-z]{2,3}/c(/[a-z0-9_-]{1,80}){1,6}/[0-9]{1,12}/?');
+    }
+
+    // The other member's item can be shared only while it is listed, and only at its real price.
+    function canShareItem(listingRef, item, memberIds) {
+      return item.ownerId in memberIds
+        && !item.get('isDeleted', false)
+        && (!('imageUrl' in listingRef) || listingRef.imageUrl in item.photos)
+        && (isUser(item.ownerId)
+          || (item.listed
+            && listingRef.get('priceMinor', item.priceMinor) == item.priceMinor
+            && listingRef.get('currency', item.currency) == item.currency));
+    }
+
+    function isInventoryListingRef(listingRef, memberIds) {
+      return listingRef.keys().hasOnly(['source', 'itemId', 'title', 'morph', 'priceMinor', 'currency', 'imageUrl'])
+        && listingRef.itemId.matches('[A-Za-z0-9_-]{1,200}')
+        && isText(listingRef.title, 1, 500)
+        && isText(listingRef.get('morph', ''), 0, 500)
+        && listingRef.get('priceMinor', 0) is int && listingRef.get('priceMinor', 0) >= 0
+        && (!('currency' in listingRef) || listingRef.currency.matches('[A-Z]{3}'))
+        && canShareItem(
+          listingRef, get(/databases/$(database)/documents/inventory/$(listingRef.itemId)).data, memberIds);
     }
 
     function isAllowedListingRef(listingRef, memberIds) {
-      return false;
+      return (listingRef.source == 'marketplace' && isMarketplaceListingRef(listingRef))
+        || (listingRef.source == 'inventory' && isInventoryListingRef(listingRef, memberIds));
     }
   }
 }
