@@ -171,5 +171,113 @@ service cloud.firestore {
       return (listingRef.source == 'marketplace' && isMarketplaceListingRef(listingRef))
         || (listingRef.source == 'inventory' && isInventoryListingRef(listingRef, memberIds));
     }
+
+    match /streams/{streamId} {
+      function getStream() {
+        return get(/databases/$(database)/documents/streams/$(streamId)).data;
+      }
+
+      function getOwnProfile() {
+        return get(getUserPath(request.auth.uid)).data;
+      }
+
+      function hasOwnSummary(data) {
+        let profile = getOwnProfile();
+        return data.displayName == profile.displayName && data.country == profile.country;
+      }
+
+      function canAddressHost(stream) {
+        return stream.state == 'live'
+          && !(request.auth.uid in stream.silencedUserIds)
+          && !hasBlocked(stream.hostId, request.auth.uid)
+          && !hasBlocked(request.auth.uid, stream.hostId);
+      }
+
+      function isValidStreamText(data, ownKeys) {
+        return data.keys().hasOnly(ownKeys.concat(['text', 'lang', 'translations', 'at']))
+          && isText(data.text, 1, 300)
+          && isLanguage(data.lang)
+          && data.translations == {}
+          && data.at == request.time;
+      }
+
+      allow read: if isSignedIn();
+
+      match /history/{entryId} {
+        allow read: if isSignedIn();
+      }
+
+      match /presence/{userId} {
+        allow read: if isSignedIn();
+        allow delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && request.resource.data.keys().hasOnly(['displayName', 'country', 'language', 'at'])
+          && request.resource.data.at == request.time
+          && isLanguage(request.resource.data.language)
+          && hasOwnSummary(request.resource.data)
+          && getStream().state == 'live';
+      }
+
+      match /requests/{userId} {
+        function isValidStageRequest(data, stream) {
+          return data.keys().hasOnly(['displayName', 'country', 'state', 'at'])
+            && data.state == 'pending'
+            && data.at == request.time
+            && hasOwnSummary(data)
+            && stream.stageUserIds.size() < 4
+            && !(userId in stream.stageUserIds)
+            && canAddressHost(stream);
+        }
+
+        // A declined request stays for a minute, so that its author cannot ask again at once.
+        function isReplaceable() {
+          return resource == null || resource.data.state == 'pending'
+            || request.time > resource.data.at + duration.value(1, 'm');
+        }
+
+        allow read: if isSignedIn();
+        allow delete: if isUser(userId) && isReplaceable();
+        allow create, update: if isUser(userId) && isReplaceable()
+          && isValidStageRequest(request.resource.data, getStream());
+      }
+
+      match /captions/{captionId} {
+        function isValidCaption(caption, stream) {
+          return isValidStreamText(caption, ['streamId', 'speakerId', 'durationMs'])
+            && caption.streamId == streamId
+            && caption.durationMs is int && caption.durationMs >= 0 && caption.durationMs <= 30000
+            && stream.state == 'live'
+            && caption.speakerId in stream.stageUserIds;
+        }
+
+        allow read: if isSignedIn();
+        allow create: if isUser(request.resource.data.speakerId)
+          && isValidCaption(request.resource.data, getStream());
+      }
+
+      // A line is written in one batch with its author's throttle, which changes at most once a second.
+      match /chat/{lineId} {
+        function getThrottleAfterWrite() {
+          return getAfter(/databases/$(database)/documents/streams/$(streamId)/chatThrottles/$(request.auth.uid)).data;
+        }
+
+        allow read: if isSignedIn();
+        allow create: if isUser(request.resource.data.authorId)
+          && lineId.matches('[A-Za-z0-9-]{1,64}')
+          && isValidStreamText(request.resource.data, ['authorId', 'authorName'])
+          && request.resource.data.authorName == getOwnProfile().displayName
+          && getThrottleAfterWrite() == {'lineId': lineId, 'at': request.time}
+          && canAddressHost(getStream());
+      }
+
+      match /chatThrottles/{userId} {
+        allow create, update: if isUser(userId)
+          && request.resource.data.keys().hasOnly(['lineId', 'at'])
+          && isText(request.resource.data.lineId, 1, 64)
+          && request.resource.data.at == request.time
+          && (resource == null || request.time >= resource.data.at + duration.value(1, 's'))
+          && getStream().state == 'live';
+      }
+    }
   }
 }

@@ -68,15 +68,3 @@ export function getStreamRole(stream: Stream, userId: string): StreamRole {
 export function getSpokenLanguage(stream: Stream, speaker: { id: string; language: Language }): Language {
   return stream.hostId === speaker.id ? stream.sourceLang : speaker.language;
 }
-
-export function assertStreamLive(stream: Stream): void {
-  if (stream.state !== "live") {
-    throw new AppError("streamNotLive", `streamId=${stream.id} has state=${stream.state}`);
-  }
-}
-
-export function assertSeatAvailable(stream: Stream): void {
-  if (stream.stageUserIds.length >= MAX_STAGE_SIZE) {
-    throw new AppError("stageFull", `streamId=${stream.id} already has ${MAX_STAGE_SIZE} users on stage`);
-  }
-}

@@ -1,11 +1,8 @@
-import * as z from "zod";
-
 import type { Language, Translatable } from "../languages";
 
 export const MAX_CAPTION_LENGTH = 300;
+export const MAX_CAPTION_DURATION_MS = 30_000;
 export const MAX_CHAT_LINE_LENGTH = 300;
-
-export const chatLineTextSchema = z.string().trim().min(1, "required").max(MAX_CHAT_LINE_LENGTH, "tooLong");
 
 /** Text said or typed in a stream. Its author creates it and the server adds the translations. */
 export interface StreamText extends Omit<Translatable, "sourceLang"> {

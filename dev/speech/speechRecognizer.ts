@@ -1,5 +1,0 @@
-import type { SpeechRecognizer } from "@/types/speechRecognizer";
-
-export function createDevSpeechRecognizer(): SpeechRecognizer {
-  return {};
-}

@@ -1,0 +1,23 @@
+import { AppError, type Stream } from "@hatchport/domain";
+import type { CollectionReference, DocumentReference, Transaction } from "firebase-admin/firestore";
+
+import { decodeSnapshot, getDatabase } from "../common/firestore";
+
+export function getStreamsRef(): CollectionReference {
+  return getDatabase().collection("streams");
+}
+
+export function getStreamRef(streamId: string): DocumentReference {
+  return getStreamsRef().doc(streamId);
+}
+
+export function getStageRequestRef(streamId: string, userId: string): DocumentReference {
+  return getStreamRef(streamId).collection("requests").doc(userId);
+}
+
+/** Returns the stream, or throws `notFound`. */
+export async function readStream(transaction: Transaction, streamId: string): Promise<Stream> {
+  const stream = decodeSnapshot<Stream>(await transaction.get(getStreamRef(streamId)));
+  if (!stream) throw new AppError("notFound", `No stream with streamId=${streamId}`);
+  return stream;
+}
