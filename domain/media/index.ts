@@ -1,1 +1,4 @@
-export {};
+export * from "./heicMetadata";
+export * from "./mediaPaths";
+export * from "./mediaTypes";
+export * from "./photoSize";
