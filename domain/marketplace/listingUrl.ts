@@ -20,3 +20,8 @@ export function findListingUrl(text: string): string | null {
   const links = findLinks(text.replace(LINK_DELIMITER_PATTERN, " "), "url");
   return links.map(({ value }) => parseListingUrl(value)).find((url) => url !== null) ?? null;
 }
+
+/** Returns the number that ends the path of a listing's address. */
+export function getListingNumber(url: string): string | undefined {
+  return /\/(\d+)\/?(?:[?#]|$)/.exec(url)?.[1];
+}
