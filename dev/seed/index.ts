@@ -14,8 +14,8 @@ export async function seedIfEmpty(): Promise<void> {
   console.log("Creating sample data…");
   await Promise.all(Object.values(SEED_TRADERS).map(createTraderAccount));
   await seedInventory();
-  await seedDeals();
   await seedConversations();
+  await seedDeals();
   await seedClients();
   await seedStreams();
   await seedReplays();
