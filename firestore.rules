@@ -172,6 +172,73 @@ service cloud.firestore {
         || (listingRef.source == 'inventory' && isInventoryListingRef(listingRef, memberIds));
     }
 
+    match /inventory/{itemId} {
+      function getEditableItemKeys() {
+        return ['species', 'morph', 'sex', 'hatchDate', 'priceMinor', 'currency', 'quantity', 'photos', 'listed',
+          'title', 'description', 'animalId', 'groupSize', 'sourceUrl', 'updatedAt'];
+      }
+
+      function isIntegerInRange(value, minimum, maximum) {
+        return value is int && value >= minimum && value <= maximum;
+      }
+
+      // Rules have no loops, so the URLs are joined and matched as one text.
+      function arePhotosValid(photos) {
+        return photos is list && photos.size() <= 8 && (photos.size() == 0 || (
+          photos.join('').size() <= 8000
+          && (photos.join(' ') + ' ').matches(
+            '((media://inventory/' + request.auth.uid + '/[A-Za-z0-9_-]+|https://[^ ]+) ){' + string(photos.size()) + '}')));
+      }
+
+      function isValidItem(item) {
+        return item.updatedAt == request.time
+          && isText(item.species, 1, 100)
+          && isText(item.morph, 0, 300)
+          && item.sex in ['male', 'female', 'unknown']
+          && (!('hatchDate' in item)
+            || item.hatchDate.matches('(19|20)[0-9]{2}(-(0[1-9]|1[0-2])(-(0[1-9]|[12][0-9]|3[01]))?)?'))
+          && item.listed is bool
+          && isIntegerInRange(item.priceMinor, item.listed ? 1 : 0, 999999999999)
+          && item.currency.matches('[A-Z]{3}')
+          && isIntegerInRange(item.quantity, item.reservedQuantity, 100000)
+          && (item.quantity == 0) == (item.status == 'sold')
+          && arePhotosValid(item.photos)
+          && (!('title' in item) || isText(item.title, 0, 300))
+          && (!('description' in item) || isText(item.description, 0, 10000))
+          && (!('animalId' in item) || isText(item.animalId, 0, 100))
+          && (!('groupSize' in item) || isIntegerInRange(item.groupSize, 2, 100000))
+          && (!('sourceUrl' in item) || isText(item.sourceUrl, 0, 1000));
+      }
+
+      // The id of an imported item is predictable, so it is reserved for the user whom it names.
+      function isIdAvailableToCaller() {
+        return !itemId.matches('import-.*') || itemId.matches('import-' + request.auth.uid + '-[0-9a-f]+');
+      }
+
+      allow read: if isUser(resource.data.ownerId);
+      allow get: if isSignedIn() && resource.data.listed == true;
+      allow list: if isSignedIn() && resource.data.listed == true && request.query.limit <= 200;
+      allow create: if isUser(request.resource.data.ownerId)
+        && itemId.matches('[A-Za-z0-9_-]{1,200}')
+        && isIdAvailableToCaller()
+        && request.resource.data.keys().hasOnly(getEditableItemKeys().concat(['ownerId', 'status', 'reservedQuantity']))
+        && request.resource.data.status == 'available'
+        && isIntegerInRange(request.resource.data.reservedQuantity, 0, 0)
+        && isValidItem(request.resource.data);
+      allow update: if isUser(resource.data.ownerId)
+        && !resource.data.get('isDeleted', false)
+        && getChangedKeys().hasOnly(getEditableItemKeys())
+        && isValidItem(request.resource.data);
+    }
+
+    match /users/{userId}/itemNotes/{itemId} {
+      allow read: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && request.resource.data.keys().hasOnly(['text', 'updatedAt'])
+        && request.resource.data.updatedAt == request.time
+        && isText(request.resource.data.text, 0, 10000);
+    }
+
     match /streams/{streamId} {
       function getStream() {
         return get(/databases/$(database)/documents/streams/$(streamId)).data;
