@@ -30,13 +30,15 @@ export interface StageVideoProps {
 export interface StageTransport {
   /** Opens the camera and microphone. Throws `AppError` `captureDenied` or `captureUnavailable`. */
   captureMedia(): Promise<LocalStageMedia>;
-  /** Starts receiving. Throws `AppError` `audienceFull` past the transport's viewer limit. */
+  /** Starts receiving. Throws `AppError` `audienceFull`, with the param `limit`, past the viewer limit. */
   join(streamId: string): Promise<void>;
   leave(): Promise<void>;
   /** Sends `media`, or stops sending for null. Only users in `Stream.stageUserIds` are forwarded. */
   publish(media: LocalStageMedia | null): Promise<void>;
   /** Reports the other users who are publishing, at once and on each change. */
   onParticipants(listener: (participants: StageParticipant[]) => void): () => void;
+  /** Turns the stored URL of a replay or its poster into one that the signed-in user's player can load. */
+  getPlaybackUrl(storedUrl: string): Promise<string>;
   /** Plays `media`, fitted whole inside its parent. */
   VideoView: ComponentType<StageVideoProps>;
 }

@@ -1,7 +1,56 @@
-import type { StageTransport } from "@/types/stageTransport";
+import { createStore } from "zustand/vanilla";
 
-import type { DevServerConnection } from "../../server/client";
+import type { StageParticipant, StageTransport } from "@/types/stageTransport";
 
-export function createDevStageTransport(_connection: DevServerConnection): StageTransport | undefined {
-  return undefined;
+import { requestDevServer, type DevServerConnection } from "../../server/client";
+import { captureMedia, type LocalMedia } from "./localMedia";
+import { RoomSession } from "./roomSession";
+import { StageVideo } from "./StageVideo";
+
+/** Sends and receives WebRTC media through the dev server, which forwards and records it. */
+export function createDevStageTransport(server: DevServerConnection): StageTransport {
+  const participantStore = createStore<StageParticipant[]>(() => []);
+  let session: RoomSession | undefined;
+  let localMedia: LocalMedia | null = null;
+
+  return {
+    captureMedia,
+    VideoView: StageVideo,
+
+    join(streamId) {
+      session?.close();
+      session = new RoomSession({
+        server,
+        streamId,
+        onParticipants: (participants) => participantStore.setState(participants, true),
+      });
+      session.setLocalMedia(localMedia);
+      return session.joined;
+    },
+
+    async leave() {
+      session?.close();
+      session = undefined;
+      localMedia = null;
+    },
+
+    async publish(media) {
+      localMedia = media as LocalMedia | null;
+      session?.setLocalMedia(localMedia);
+    },
+
+    onParticipants(listener) {
+      listener(participantStore.getState());
+      return participantStore.subscribe((participants) => listener(participants));
+    },
+
+    async getPlaybackUrl(storedUrl) {
+      const response = await requestDevServer(
+        server,
+        `/recordings/link?url=${encodeURIComponent(storedUrl)}`,
+      );
+      const { path } = await response.json();
+      return server.baseUrl + path;
+    },
+  };
 }
