@@ -1,2 +1,5 @@
 export * from "./csv";
 export * from "./item";
+export * from "./itemForm";
+export * from "./itemWrite";
+export * from "./sheets";

@@ -91,6 +91,10 @@ export function getItemTitle({
   return title || `${morph} ${species}`.trim();
 }
 
+export function getItemSearchText(item: ItemFields): string {
+  return [item.title, item.morph, item.species, item.animalId, item.hatchDate].join(" ");
+}
+
 export function getAvailableQuantity({ quantity, reservedQuantity }: Stock): number {
   return quantity - reservedQuantity;
 }

@@ -1,0 +1,62 @@
+import type { InventoryItem } from "@hatchport/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { FLOATING_BUTTON_CLEARANCE, List, LoadableView, Skeleton } from "@/components/core";
+import { GUTTER } from "@/constants/tokens";
+import type { LocalList } from "@/hooks/useLocalQuery";
+
+import { ItemCard, type ItemCardProps } from "./ItemCard";
+
+const CELL_STYLE = { padding: 6 };
+const CONTENT_STYLE = {
+  paddingHorizontal: GUTTER - CELL_STYLE.padding,
+  paddingBottom: FLOATING_BUTTON_CLEARANCE,
+};
+const SKELETON_CARD_COUNT = 4;
+
+function GridSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View className="flex-row flex-wrap" style={CONTENT_STYLE}>
+        {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+          <View key={index} className="w-1/2" style={CELL_STYLE}>
+            <View className="h-52 rounded-card bg-line" />
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+interface ItemGridProps extends Pick<ItemCardProps, "onPress" | "onLongPress"> {
+  items: LocalList<InventoryItem>;
+  /** Turns the cards into checkboxes. */
+  selectedItems?: ReadonlyMap<string, InventoryItem>;
+  emptyState: ReactElement;
+}
+
+/** Two columns of item cards that load more as the user scrolls. */
+export function ItemGrid({ items, selectedItems, emptyState, ...cardProps }: ItemGridProps): ReactElement {
+  return (
+    <View className="flex-1 overflow-hidden">
+      <LoadableView state={items} skeleton={<GridSkeleton />}>
+        {(rows) => (
+          <List
+            data={rows}
+            numColumns={2}
+            extraData={selectedItems}
+            renderItem={({ item }) => (
+              <View className="grow" style={CELL_STYLE}>
+                <ItemCard item={item} isSelected={selectedItems?.has(item.id)} {...cardProps} />
+              </View>
+            )}
+            onEndReached={items.loadMore}
+            contentContainerStyle={CONTENT_STYLE}
+            ListEmptyComponent={emptyState}
+          />
+        )}
+      </LoadableView>
+    </View>
+  );
+}
