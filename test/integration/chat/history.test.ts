@@ -1,0 +1,60 @@
+import { expect, onTestFinished, test } from "vitest";
+
+import { MESSAGE_PAGE_SIZE, MessageFeed } from "@/services/chat/messageFeed";
+
+import { createChat, enqueueText, readServerMessages } from "../../support/chats";
+import { writeMessageHistory } from "../../support/messageHistory";
+
+async function openFeed(messageCount) {
+  const chat = await createChat();
+  await writeMessageHistory(chat.conversationId, chat.sender.userId, messageCount);
+  const feed = new MessageFeed(chat.recipient, chat.conversationId);
+  onTestFinished(feed.start());
+  const getBodies = () => feed.state.getState().messages?.map((message) => message.body) ?? [];
+  await expect.poll(getBodies).toContain(`Message ${messageCount}`);
+  return { ...chat, feed, getBodies };
+}
+
+function listBodies(prefix, count) {
+  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+}
+
+test("opening a chat loads only the newest page", async () => {
+  const { getBodies } = await openFeed(50);
+
+  expect(getBodies()).toEqual(listBodies("Message", 50).slice(-MESSAGE_PAGE_SIZE));
+});
+
+test("older pages stay loaded when a new message arrives", async () => {
+  const { sender, conversationId, feed, getBodies } = await openFeed(50);
+  await feed.loadOlderPage();
+
+  await enqueueText(sender, conversationId, "New");
+
+  await expect.poll(getBodies).toEqual([...listBodies("Message", 50), "New"]);
+});
+
+test("no message is skipped when more than a page arrived while offline", async () => {
+  const { sender, recipient, conversationId, feed, getBodies } = await openFeed(2);
+  const newBodies = listBodies("New", MESSAGE_PAGE_SIZE + 3);
+  await recipient.setOnline(false);
+  for (const body of newBodies) await enqueueText(sender, conversationId, body);
+  await expect.poll(() => sender.outbox.state.getState().messages).toEqual([]);
+
+  await recipient.setOnline(true);
+  await expect.poll(getBodies).toContain(newBodies.at(-1));
+  await feed.loadOlderPage();
+
+  expect(getBodies()).toEqual([...listBodies("Message", 2), ...newBodies]);
+});
+
+test("a translation on demand is shown on an older page and stored", async () => {
+  const { conversationId, feed } = await openFeed(MESSAGE_PAGE_SIZE + 1);
+  await feed.loadOlderPage();
+
+  await feed.translateMessages(["history-1"], "fr");
+
+  const [stored] = await readServerMessages(conversationId);
+  expect(stored.translations.fr).toContain("stand-in fr");
+  expect(feed.state.getState().messages?.[0].translations).toEqual(stored.translations);
+});

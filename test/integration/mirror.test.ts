@@ -1,0 +1,61 @@
+import { getUserRef } from "@hatchport/functions/chat/references";
+import { getDatabase } from "@hatchport/functions/common/firestore";
+import { expect, test, vi } from "vitest";
+
+import { READ_MARKERS } from "@/services/chat/conversationService";
+
+import { createAccount } from "../support/accounts";
+import { startClient } from "../support/clients";
+
+const START_TIME = Date.parse("2026-01-01");
+
+async function writeMarkers(userId, ids, updatedAt) {
+  const batch = getDatabase().batch();
+  for (const id of ids) {
+    batch.set(getUserRef(userId).collection("readMarkers").doc(id), {
+      readCount: 1,
+      updatedAt: new Date(updatedAt),
+    });
+  }
+  await batch.commit();
+}
+
+async function createMirroredClient(documentCount) {
+  const account = await createAccount();
+  await writeMarkers(
+    account.id,
+    Array.from({ length: documentCount }, (_, index) => `marker${index}`),
+    START_TIME,
+  );
+  const client = await startClient(account);
+  await expect.poll(() => client.mirrorStatuses.getState()[READ_MARKERS.name]?.phase).toBe("complete");
+  return client;
+}
+
+test("every page is stored, also when all documents share one timestamp", async () => {
+  const client = await createMirroredClient(450);
+
+  expect(await client.store.listDocuments(READ_MARKERS)).toHaveLength(450);
+});
+
+test("a later start reads only what has changed", async () => {
+  const { account, database, stop } = await createMirroredClient(50);
+  await stop();
+  await writeMarkers(account.id, ["changed"], START_TIME + 1000);
+
+  const restarted = await startClient(account, { database });
+  const putDocuments = vi.spyOn(restarted.store, "putDocuments");
+
+  await expect.poll(() => restarted.store.listDocuments(READ_MARKERS)).toHaveLength(51);
+  expect(putDocuments.mock.calls.flatMap(([, documents]) => documents)).toMatchObject([{ id: "changed" }]);
+});
+
+test("a write that committed late with an earlier timestamp is found at the next start", async () => {
+  const { account, database, stop } = await createMirroredClient(3);
+  await stop();
+  await writeMarkers(account.id, ["late"], START_TIME - 50);
+
+  const restarted = await startClient(account, { database });
+
+  await expect.poll(() => restarted.store.getDocument(READ_MARKERS, "late")).not.toBeNull();
+});
