@@ -5,6 +5,8 @@ import { languageSchema } from "../languages";
 
 /** Longer than all attempts of one composition task together. */
 export const REPLAY_STALL_TIMEOUT_MS = 2 * 60 * 60 * 1000;
+/** The longest replay whose files fit in the memory of the task that assembles them. */
+export const MAX_REPLAY_DURATION_MS = 6 * 60 * 60 * 1000;
 export const MAX_CAPTIONS_PER_REQUEST = 20;
 
 /** `unavailable`: the server has no recording store or no ffmpeg. */
