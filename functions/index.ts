@@ -1,8 +1,9 @@
+import path from "node:path";
+
 import { createFunctions } from "./createFunctions";
-import type { Translator } from "./translation";
+import { BergamotTranslator } from "./translation";
 
-const translator: Translator = {
-  translate: () => Promise.reject(new Error("No translation engine is configured")),
-};
-
-export = createFunctions({ translator, marketplaceFetch: fetch });
+export = createFunctions({
+  translator: new BergamotTranslator({ modelsDirectory: path.join(__dirname, "models") }),
+  marketplaceFetch: fetch,
+});

@@ -26,7 +26,7 @@ export function createPhrasebookTranslator(): Translator {
     async translate(template, source, target) {
       if (template.includes(FAILURE_TRIGGER)) throw new Error(`template contains ${FAILURE_TRIGGER}`);
       let isKnown = true;
-      const translation = await translateBySentence(template, source, async (sentences) => {
+      const translation = await translateBySentence(template, async (sentences) => {
         const translations = sentences.flatMap((sentence) => findTranslation(sentence, source, target) ?? []);
         isKnown = translations.length === sentences.length;
         return translations;

@@ -1,9 +1,9 @@
-import type { Language } from "@hatchport/domain";
-
 const FULL_WIDTH_SENTENCE_GAP = /(?<=[。！？]) /g;
 
 function splitSentences(line: string, segmenter: Intl.Segmenter): string[] {
-  return Array.from(segmenter.segment(line), ({ segment }) => segment.trim()).filter(Boolean);
+  // The segmenter would attach the brace in `。{0}` to the sentence before it.
+  const segments = segmenter.segment(line.replace(/[{}]/g, "0"));
+  return Array.from(segments, ({ index, segment }) => line.slice(index, index + segment.length).trim());
 }
 
 export function hasWords(template: string): boolean {
@@ -16,10 +16,9 @@ export function hasWords(template: string): boolean {
  */
 export async function translateBySentence(
   template: string,
-  language: Language,
   translateBatch: (sentences: string[]) => Promise<string[]>,
 ): Promise<string> {
-  const segmenter = new Intl.Segmenter(language, { granularity: "sentence" });
+  const segmenter = new Intl.Segmenter("und", { granularity: "sentence" });
   const lines = template.split("\n").map((text) => ({ text, sentences: splitSentences(text, segmenter) }));
   const batch = [...new Set(lines.flatMap(({ sentences }) => sentences))].filter(hasWords);
   const results = await translateBatch(batch);

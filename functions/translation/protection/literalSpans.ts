@@ -34,9 +34,9 @@ const REFERENCE_PATTERNS = [
   /\b(?:[A-Z]{1,6}[-/]){1,3}\d[A-Z\d]*(?:[-/][A-Z\d]+\b)*/g,
 ];
 
-/** Emoji and other symbols are outside the models' vocabularies, and braces delimit placeholders. */
+/** Emoji, symbols and control characters are outside the models' vocabularies; braces delimit placeholders. */
 const SYMBOL_PATTERN =
-  /(?:[\p{Extended_Pictographic}\p{So}\p{Sc}\p{Emoji_Modifier}\u{e0020}-\u{e007f}{}]|[#*]?\ufe0f|\u200d|\u20e3)+/gu;
+  /(?:[\p{Extended_Pictographic}\p{So}\p{Sc}\p{Emoji_Modifier}\u{e0020}-\u{e007f}{}]|[#*]?\ufe0f|\u200d|\u20e3|\p{Cs}|(?!\s)\p{Cc})+/gu;
 
 const LITERAL_PATTERNS = [
   ...ADDRESS_PATTERNS,
