@@ -6,8 +6,8 @@ export const MARKETPLACE_NAME = "MorphMarket";
 const LISTING_LINK_PATTERN =
   /^(?:https?:\/\/)?((?:www\.)?morphmarket\.com\/[a-z]{2,3}\/c(?:\/[a-z0-9_-]{1,80}){1,6}\/\d{1,12}\/?)(?:[?#].*)?$/;
 
-/** Chinese and Japanese put no space around a link. This range also covers typographic quotes and emoji. */
-const LINK_DELIMITER_PATTERN = /[\u2000-\uffff]/g;
+/** Chinese and Japanese put no space around a link. Typographic quotes and emoji also end one. */
+const LINK_DELIMITER_PATTERN = /[«»\u2000-\uffff]/g;
 
 /** Returns the https address of a listing without query or fragment, or null if `link` is anything else. */
 export function parseListingUrl(link: string): string | null {
