@@ -50,7 +50,9 @@ service cloud.firestore {
 
       allow get: if isSignedIn();
       allow list: if isSignedIn() && request.query.limit <= 25;
+      // An ID token outlives its deleted account by up to an hour.
       allow create: if isUser(userId)
+        && !exists(/databases/$(database)/documents/accountDeletions/$(userId))
         && request.resource.data.keys().hasOnly(getEditableProfileKeys().concat(['createdAt']))
         && request.resource.data.createdAt == request.time
         && isValidProfile(request.resource.data);

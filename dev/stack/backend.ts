@@ -17,6 +17,7 @@ import {
   RUNTIME_DIRECTORY,
   SERVER_SECRET_FILE,
 } from "./settings";
+import { startSweeps } from "./sweeps";
 
 export interface BackendOptions {
   host?: string;
@@ -50,7 +51,9 @@ export async function startBackend({
 
   const stopEmulators = await startEmulators(host, shouldPersist);
   const stopDevServer = await startDevServer(host);
+  const stopSweeps = startSweeps();
   return async () => {
+    stopSweeps();
     await Promise.all([bundler.dispose(), stopEmulators(), stopDevServer()]);
   };
 }

@@ -1,5 +1,5 @@
 import { DELETED_TRADER, toTraderSummary, type User } from "@hatchport/domain";
-import { FieldValue, type DocumentSnapshot } from "firebase-admin/firestore";
+import { FieldValue, type DocumentReference, type DocumentSnapshot } from "firebase-admin/firestore";
 
 import { decodeSnapshot, getDatabase } from "../common/firestore";
 import { getUserRef } from "./references";
@@ -8,19 +8,34 @@ export function hasSummaryChanged(before: DocumentSnapshot, after: DocumentSnaps
   return before.exists && ["displayName", "country"].some((field) => before.get(field) !== after.get(field));
 }
 
+async function listDocumentsOfUser(
+  collectionName: string,
+  idsField: string,
+  userId: string,
+): Promise<DocumentReference[]> {
+  const { docs } = await getDatabase()
+    .collection(collectionName)
+    .where(idsField, "array-contains", userId)
+    .select()
+    .get();
+  return docs.map((snapshot) => snapshot.ref);
+}
+
 /**
- * Copies a user's name and country, or their deletion, into each of their conversations. It reads the
- * current profile instead of the trigger's, so a repeated or late event writes no stale name.
+ * Copies a user's name and country into their conversations and deals. It reads the current profile instead
+ * of the trigger's, so a repeated or late event writes no stale name.
  */
 export async function refreshMemberSummary(userId: string): Promise<void> {
-  const database = getDatabase();
-  const conversations = database.collection("conversations").where("memberIds", "array-contains", userId);
-  const { docs } = await conversations.select().get();
-  await database.runTransaction(async (transaction) => {
+  const conversationRefs = await listDocumentsOfUser("conversations", "memberIds", userId);
+  const dealRefs = await listDocumentsOfUser("deals", "partyIds", userId);
+  await getDatabase().runTransaction(async (transaction) => {
     const user = decodeSnapshot<User>(await transaction.get(getUserRef(userId)));
     const summary = user ? toTraderSummary(user) : DELETED_TRADER;
-    for (const { ref } of docs) {
-      transaction.update(ref, { [`members.${userId}`]: summary, updatedAt: FieldValue.serverTimestamp() });
-    }
+    const updatedAt = FieldValue.serverTimestamp();
+    for (const ref of conversationRefs)
+      transaction.update(ref, { [`members.${userId}`]: summary, updatedAt });
+    // Account deletion updates each deal itself, together with an event.
+    if (!user) return;
+    for (const ref of dealRefs) transaction.update(ref, { [`parties.${userId}`]: summary, updatedAt });
   });
 }

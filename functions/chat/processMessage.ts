@@ -61,7 +61,9 @@ export async function processMessage(ports: ServerPorts, created: Message): Prom
     isSlow && (await updateConversationSummary(conversationId, id, { isProcessed: false }));
   const preview = toMessagePreview(await enrichment);
   const wasCounted = (await updateConversationSummary(conversationId, id)) || wasCountedEarly;
-  if (!wasCounted || !recipient || block.exists) return;
+  // An agreed deal continues despite a block, so its steps are still announced.
+  const isMuted = block.exists && !message.dealEventType;
+  if (!wasCounted || !recipient || isMuted) return;
 
   await notifyUser(ports.notifier, recipient, (getText) => {
     const senderName = conversation.members[senderId].displayName || getText("common.deletedUser");

@@ -1,4 +1,5 @@
 import { AppError } from "@hatchport/domain";
+import type { DecodedIdToken } from "firebase-admin/auth";
 import {
   HttpsError,
   onCall,
@@ -28,13 +29,13 @@ export type Callable<Result = unknown> = CallableFunction<unknown, Promise<Resul
 /** Defines a callable that requires sign-in, validates its input and passes an `AppError` to the client. */
 export function defineCallable<Schema extends z.ZodType, Result>(
   schema: Schema,
-  handler: (callerId: string, input: z.output<Schema>) => Promise<Result>,
+  handler: (callerId: string, input: z.output<Schema>, idToken: DecodedIdToken) => Promise<Result>,
   options: CallableOptions = {},
 ): Callable<Result> {
   return onCall(options, async (request) => {
     try {
       if (!request.auth) throw new AppError("signedOut", "The request has no Firebase ID token");
-      return await handler(request.auth.uid, parseInput(schema, request.data));
+      return await handler(request.auth.uid, parseInput(schema, request.data), request.auth.token);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       const details = { code: error.code, params: error.params };

@@ -58,6 +58,11 @@ describe("a profile", () => {
     await assertFails(updateDoc(getRefAs("owner", PROFILE_PATH), fields));
   });
 
+  test("cannot be created again with the token of a deleted account", async () => {
+    await seedDocuments({ "accountDeletions/owner": {} });
+    await assertFails(setDoc(getRefAs("owner", PROFILE_PATH), PROFILE));
+  });
+
   test("is deleted only by the server", async () => {
     await seedDocuments({ [PROFILE_PATH]: PROFILE });
     await assertFails(deleteDoc(getRefAs("owner", PROFILE_PATH)));

@@ -15,6 +15,8 @@ export async function openDevice(browser: Browser, options: BrowserContextOption
     reducedMotion: "reduce",
     ...options,
   });
+  // Chromium's speech recognition would send audio to an outside service.
+  await context.addInitScript("delete window.SpeechRecognition; delete window.webkitSpeechRecognition;");
   const page = await context.newPage();
   await page.goto("/");
   return page;
