@@ -241,6 +241,15 @@ service cloud.firestore {
         && isText(request.resource.data.text, 0, 10000);
     }
 
+    match /deals/{dealId} {
+      allow read: if isSignedIn() && request.auth.uid in resource.data.partyIds;
+
+      match /{collectionName}/{documentId} {
+        allow read: if isSignedIn() && collectionName in ['offers', 'proofs', 'events', 'texts']
+          && request.auth.uid in get(/databases/$(database)/documents/deals/$(dealId)).data.partyIds;
+      }
+    }
+
     match /streams/{streamId} {
       function getStream() {
         return get(/databases/$(database)/documents/streams/$(streamId)).data;

@@ -1,6 +1,37 @@
+import { dealCommandSchema, decodeDocument, type DealEvent } from "@hatchport/domain";
+import { onDocumentCreated } from "firebase-functions/firestore";
+import { onSchedule } from "firebase-functions/scheduler";
+
+import { defineCallable } from "../common/callable";
 import type { FunctionGroup } from "../common/functionGroup";
 import type { ServerPorts } from "../ports";
+import { TRANSLATION_RUNTIME_OPTIONS } from "../translation";
+import { refreshCompetingOffers } from "./refreshOpenOffers";
+import { runDealCommand } from "./runDealCommand";
+import { sweepDealDeadlines } from "./sweepDeadlines";
+import { translateEventTexts } from "./translateEventTexts";
 
-export function createDealFunctions(_ports: ServerPorts): FunctionGroup {
-  return {};
+export function createDealFunctions(ports: ServerPorts): FunctionGroup {
+  return {
+    runDealCommand: defineCallable(
+      dealCommandSchema,
+      (callerId, command) => runDealCommand(ports.mediaStore, callerId, command),
+      // Hashing holds one file of up to 10 MB in memory for each concurrent request.
+      { memory: "1GiB" },
+    ),
+
+    onDealEventCreated: onDocumentCreated(
+      { document: "deals/{dealId}/events/{eventId}", retry: true, ...TRANSLATION_RUNTIME_OPTIONS },
+      async ({ data }) => {
+        if (!data) return;
+        const event = decodeDocument<DealEvent>(data);
+        await refreshCompetingOffers(event);
+        await translateEventTexts(ports.translator, event);
+      },
+    ),
+
+    sweepDealDeadlines: onSchedule({ schedule: "every 15 minutes", timeoutSeconds: 540 }, () =>
+      sweepDealDeadlines(ports, Date.now()),
+    ),
+  };
 }
