@@ -1,0 +1,58 @@
+import Camera from "lucide-react-native/icons/camera";
+import Handshake from "lucide-react-native/icons/handshake";
+import ImageIcon from "lucide-react-native/icons/image";
+import Link from "lucide-react-native/icons/link";
+import Turtle from "lucide-react-native/icons/turtle";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MenuSheet, type MenuAction } from "@/components/core";
+import { useHasMediaStore } from "@/hooks/media/useUploads";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import type { FileSource } from "@/types/pickedFile";
+
+interface AttachMenuProps {
+  isOpen: boolean;
+  onClose(): void;
+  onSendPhotos(source: FileSource): void;
+  onShareItem(): void;
+  onPasteLink(): void;
+  onMakeOffer(): void;
+}
+
+export function AttachMenu({
+  onSendPhotos,
+  onShareItem,
+  onPasteLink,
+  onMakeOffer,
+  ...sheetProps
+}: AttachMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const hasMediaStore = useHasMediaStore();
+  const isOnline = useIsOnline();
+  const actions: MenuAction[] = [
+    {
+      icon: ImageIcon,
+      title: t("media.photo"),
+      hint: hasMediaStore ? undefined : t("errors.filesUnavailable"),
+      isDisabled: !hasMediaStore,
+      onPress: () => onSendPhotos("library"),
+    },
+    {
+      icon: Camera,
+      title: t("media.camera"),
+      isDisabled: !hasMediaStore,
+      onPress: () => onSendPhotos("camera"),
+    },
+    { icon: Turtle, title: t("attachments.shareItem"), onPress: onShareItem },
+    { icon: Link, title: t("attachments.pasteLink"), onPress: onPasteLink },
+    {
+      icon: Handshake,
+      title: t("attachments.makeOffer"),
+      hint: isOnline ? undefined : t("common.offline"),
+      isDisabled: !isOnline,
+      onPress: onMakeOffer,
+    },
+  ];
+  return <MenuSheet {...sheetProps} title={t("attachments.attach")} actions={actions} />;
+}
