@@ -8,5 +8,6 @@ export * from "./live";
 export * from "./marketplace";
 export * from "./media";
 export * from "./money";
+export * from "./record";
 export * from "./replays";
 export * from "./users";

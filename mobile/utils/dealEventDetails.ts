@@ -13,10 +13,11 @@ import {
   type DealDetailContext,
 } from "./dealDetails";
 import { getTraderName } from "./traderName";
+import { formatUtcTime } from "./utcTime";
 
 export interface DealEventContext extends DealDetailContext {
-  /** Defaults to the device's time zone. */
-  timeZone?: string;
+  /** Shows instants in UTC instead of the device's time zone. */
+  isUtc?: boolean;
 }
 
 export interface DealEventDetails {
@@ -25,7 +26,7 @@ export interface DealEventDetails {
 }
 
 function getPayloadDetails({ type, payload }: DealEvent, context: DealEventContext): DealDetail[] {
-  const { currency, language, t, timeZone } = context;
+  const { currency, language, t, isUtc } = context;
   const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, currency, language);
   switch (type) {
     case "offerMade":
@@ -79,11 +80,12 @@ function getPayloadDetails({ type, payload }: DealEvent, context: DealEventConte
         { problem: t(`problemKinds.${payload.kind}`), description: payload.description },
         t,
       );
-    case "completionReminder":
-      return buildDealDetails(
-        { completesAt: formatInstant(payload.autoCompleteAt, "dateTime", language, timeZone) },
-        t,
-      );
+    case "completionReminder": {
+      const completesAt = isUtc
+        ? `${formatUtcTime(payload.autoCompleteAt)} UTC`
+        : formatInstant(payload.autoCompleteAt, "dateTime", language);
+      return buildDealDetails({ completesAt }, t);
+    }
     case "cancelConfirmed":
     case "cancelled":
     case "cancelledByDeletion": {

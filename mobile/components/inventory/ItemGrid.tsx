@@ -34,29 +34,40 @@ interface ItemGridProps extends Pick<ItemCardProps, "onPress" | "onLongPress"> {
   /** Turns the cards into checkboxes. */
   selectedItems?: ReadonlyMap<string, InventoryItem>;
   emptyState: ReactElement;
+  /** Scrolls with the cards, and stays mounted while they load. */
+  header?: ReactElement;
 }
 
 /** Two columns of item cards that load more as the user scrolls. */
-export function ItemGrid({ items, selectedItems, emptyState, ...cardProps }: ItemGridProps): ReactElement {
+export function ItemGrid({
+  items,
+  selectedItems,
+  emptyState,
+  header,
+  ...cardProps
+}: ItemGridProps): ReactElement {
   return (
     <View className="flex-1 overflow-hidden">
-      <LoadableView state={items} skeleton={<GridSkeleton />}>
-        {(rows) => (
-          <List
-            data={rows}
-            numColumns={2}
-            extraData={selectedItems}
-            renderItem={({ item }) => (
-              <View className="grow" style={CELL_STYLE}>
-                <ItemCard item={item} isSelected={selectedItems?.has(item.id)} {...cardProps} />
-              </View>
-            )}
-            onEndReached={items.loadMore}
-            contentContainerStyle={CONTENT_STYLE}
-            ListEmptyComponent={emptyState}
-          />
+      <List
+        data={items.data}
+        numColumns={2}
+        extraData={selectedItems}
+        renderItem={({ item }) => (
+          <View className="grow" style={CELL_STYLE}>
+            <ItemCard item={item} isSelected={selectedItems?.has(item.id)} {...cardProps} />
+          </View>
         )}
-      </LoadableView>
+        onEndReached={items.loadMore}
+        contentContainerStyle={CONTENT_STYLE}
+        ListHeaderComponent={
+          <View style={{ marginHorizontal: -CONTENT_STYLE.paddingHorizontal }}>
+            {header}
+            <LoadableView state={items} skeleton={<GridSkeleton />}>
+              {(rows) => rows.length === 0 && emptyState}
+            </LoadableView>
+          </View>
+        }
+      />
     </View>
   );
 }
