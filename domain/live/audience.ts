@@ -1,7 +1,7 @@
 import type { Language } from "../languages";
 import type { TraderSummary } from "../users";
 
-export const HOST_HEARTBEAT_INTERVAL_MS = 5_000;
+export const HOST_HEARTBEAT_INTERVAL_MS = 4_000;
 /** Counted from the first heartbeat that the host misses. */
 export const HOST_ABSENCE_TIMEOUT_MS = 60_000;
 export const PRESENCE_INTERVAL_MS = 15_000;

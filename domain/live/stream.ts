@@ -1,7 +1,6 @@
 import * as z from "zod";
 
 import type { ListingRef } from "../chat";
-import { AppError } from "../common";
 import { languageSchema, type Language } from "../languages";
 import type { ReplayInfo } from "../replays";
 import type { TraderSummary } from "../users";

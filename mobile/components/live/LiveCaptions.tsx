@@ -1,0 +1,32 @@
+import type { Stream } from "@hatchport/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useVisibleCaptions } from "@/hooks/live/useVisibleCaptions";
+import { useSession } from "@/hooks/useAppContext";
+
+import { CaptionOverlay } from "./CaptionOverlay";
+
+export function LiveCaptions({
+  stream,
+  showOriginal,
+}: {
+  stream: Stream;
+  showOriginal: boolean;
+}): ReactElement {
+  const { userId } = useSession();
+  const captions = useVisibleCaptions(stream.id);
+  const hasGuests = stream.stageUserIds.length > 1;
+  return (
+    <View className="pointer-events-none absolute inset-x-3 bottom-10 gap-1">
+      {captions.map((caption) => (
+        <CaptionOverlay
+          key={caption.id}
+          caption={caption}
+          speakerName={hasGuests ? stream.stageNames[caption.speakerId] : undefined}
+          showOriginal={showOriginal || caption.speakerId === userId}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { getStageTiles, type Stream } from "@hatchport/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { LocalMediaState } from "@/hooks/live/useLocalMedia";
+import { useSession } from "@/hooks/useAppContext";
+import type { StageParticipant, StageTransport } from "@/types/stageTransport";
+
+import { StageTileView } from "./StageTileView";
+
+interface StageProps {
+  stream: Stream;
+  transport: StageTransport;
+  participants: StageParticipant[];
+  localMedia: LocalMediaState;
+}
+
+/** Plays only the users whom the server has on stage, whatever else the transport delivers. */
+export function Stage({ stream, transport, participants, localMedia }: StageProps): ReactElement {
+  const session = useSession();
+  const tiles = getStageTiles(stream.layout, stream.stageUserIds.length);
+
+  function findParticipant(userId: string): StageParticipant | undefined {
+    if (userId !== session.userId) return participants.find((participant) => participant.userId === userId);
+    const { media, isMicrophoneEnabled, isCameraEnabled } = localMedia;
+    return media && { userId, media, isMicrophoneEnabled, isCameraEnabled };
+  }
+
+  return (
+    <View testID={`stage-${stream.layout}`} className="flex-1">
+      {stream.stageUserIds.map((userId, index) => (
+        <StageTileView
+          key={userId}
+          transport={transport}
+          tile={tiles[index]}
+          trader={{ displayName: stream.stageNames[userId], country: "" }}
+          participant={findParticipant(userId)}
+          isLocal={userId === session.userId}
+          isFullScreen={tiles.length === 1}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Stream } from "@hatchport/domain";
+import Hand from "lucide-react-native/icons/hand";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Text } from "@/components/core";
+import { useOwnRequest, useWithdrawSeatRequest } from "@/hooks/live/useAudience";
+import { useStreamCommand } from "@/hooks/live/useStreams";
+import { useSession } from "@/hooks/useAppContext";
+
+import { StageBanner } from "./StageBanner";
+
+/** The viewer's invitation, or the state of their request to join the stage. */
+export function ViewerBanner({ stream }: { stream: Stream }): ReactElement | null {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const command = useStreamCommand(stream.id);
+  const request = useOwnRequest(stream.id);
+  const withdrawRequest = useWithdrawSeatRequest(stream.id);
+  const [dismissedRequestTime, setDismissedRequestTime] = useState<number>();
+  const recordingNote = (
+    <Text variant="caption" color="on-stage-muted">
+      {t("live.invitation.recordingNote")}
+    </Text>
+  );
+
+  if (stream.invitedUserIds.includes(userId)) {
+    return (
+      <StageBanner
+        icon={UserPlus}
+        message={t("live.invitation.message", { name: stream.host.displayName })}
+        actions={[
+          { label: t("live.guests.decline"), onPress: () => command.mutate({ type: "leaveStage" }) },
+          {
+            label: t("live.invitation.accept"),
+            isPrimary: true,
+            isLoading: command.isPending,
+            onPress: () => command.mutate({ type: "acceptInvitation" }),
+          },
+        ]}
+      >
+        {recordingNote}
+      </StageBanner>
+    );
+  }
+  if (request?.state === "pending") {
+    return (
+      <StageBanner
+        icon={Hand}
+        message={t("live.request.pending")}
+        actions={[{ label: t("live.request.withdraw"), onPress: withdrawRequest.mutate }]}
+      >
+        {recordingNote}
+      </StageBanner>
+    );
+  }
+  if (!request || request.at === dismissedRequestTime) return null;
+  return (
+    <StageBanner
+      icon={Hand}
+      message={t("live.request.declined")}
+      onDismiss={() => setDismissedRequestTime(request.at)}
+    />
+  );
+}

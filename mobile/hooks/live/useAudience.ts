@@ -1,0 +1,57 @@
+import { PRESENCE_INTERVAL_MS, type Presence, type StageRequest, type Stream } from "@hatchport/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { listPresentUsers, startHostHeartbeat, startPresence } from "@/services/live/presenceService";
+import {
+  getOwnRequestSource,
+  getPendingRequestsSource,
+  requestSeat,
+  withdrawSeatRequest,
+} from "@/services/live/stageRequestService";
+import type { Loadable } from "@/types/loadable";
+
+import { useProfile, useSession } from "../useAppContext";
+import { useLiveSource } from "../useLiveSource";
+import { useSessionMutation, type Mutation } from "../useSessionMutation";
+
+/** Tells the server that the user is in the room, for as long as the component is mounted. */
+export function useHeartbeats({ id: streamId, hostId }: Stream): void {
+  const session = useSession();
+  const { displayName, country, language } = useProfile();
+  useEffect(
+    () => startPresence(session, streamId, { displayName, country, language }),
+    [session, streamId, displayName, country, language],
+  );
+  useEffect(
+    () => (hostId === session.userId ? startHostHeartbeat(session, streamId) : undefined),
+    [session, streamId, hostId],
+  );
+}
+
+/** Polls instead of listening, because a listener would be charged for every heartbeat. */
+export function usePresentUsers(streamId: string): Loadable<Presence[]> {
+  const session = useSession();
+  return useQuery({
+    queryKey: ["presentUsers", streamId],
+    queryFn: () => listPresentUsers(session, streamId),
+    refetchInterval: PRESENCE_INTERVAL_MS,
+  });
+}
+
+export function usePendingRequests(streamId: string): StageRequest[] {
+  return useLiveSource(getPendingRequestsSource(streamId)).data ?? [];
+}
+
+export function useOwnRequest(streamId: string): StageRequest | undefined {
+  return useLiveSource(getOwnRequestSource(streamId)).data ?? undefined;
+}
+
+export function useRequestSeat(streamId: string): Mutation {
+  const profile = useProfile();
+  return useSessionMutation((session) => requestSeat(session, streamId, profile));
+}
+
+export function useWithdrawSeatRequest(streamId: string): Mutation {
+  return useSessionMutation((session) => withdrawSeatRequest(session, streamId));
+}

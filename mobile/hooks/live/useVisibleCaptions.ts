@@ -1,0 +1,38 @@
+import type { Caption } from "@hatchport/domain";
+import { useEffect, useState } from "react";
+
+import { listenToNewCaptions } from "@/services/live/captionService";
+
+import { useSession } from "../useAppContext";
+
+const CAPTION_DISPLAY_MS = 7000;
+const MAX_VISIBLE_CAPTIONS = 2;
+
+/** Returns the latest captions, oldest first. Each disappears a fixed time after it arrived. */
+export function useVisibleCaptions(streamId: string): Caption[] {
+  const session = useSession();
+  const [visibleCaptions, setVisibleCaptions] = useState<Caption[]>([]);
+
+  useEffect(() => {
+    const hideTimes = new Map<string, number>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function showCaptions(captions: Caption[]): void {
+      const now = Date.now();
+      const getHideTime = ({ id }: Caption): number => hideTimes.get(id) ?? now + CAPTION_DISPLAY_MS;
+      captions.forEach((caption) => hideTimes.set(caption.id, getHideTime(caption)));
+      const current = captions.filter((caption) => getHideTime(caption) > now).slice(-MAX_VISIBLE_CAPTIONS);
+      setVisibleCaptions(current);
+      clearTimeout(timer);
+      if (current.length > 0) timer = setTimeout(() => showCaptions(current), getHideTime(current[0]) - now);
+    }
+
+    const unsubscribe = listenToNewCaptions(session, streamId, showCaptions);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [session, streamId]);
+
+  return visibleCaptions;
+}
