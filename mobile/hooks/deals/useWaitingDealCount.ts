@@ -1,3 +1,5 @@
+import { useTotalDealCount } from "./useDeals";
+
 export function useWaitingDealCount(): number {
-  return 0;
+  return useTotalDealCount("waitingCount");
 }

@@ -1,0 +1,30 @@
+import type { Deal, DealAction } from "@hatchport/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useDealContext } from "@/hooks/deals/useDealContext";
+
+import { ActionButton } from "./ActionButton";
+
+/** Withdrawing, or sending a second proof while one is unanswered, is possible but not the next step. */
+function isNextStep(deal: Deal, action: DealAction): boolean {
+  if (action === "uploadProof") return deal.pendingProofIds.length === 0;
+  return action !== "withdrawOffer" && action !== "withdrawCancel";
+}
+
+/** The first action is filled, and the others are outlined below it. */
+export function ActionButtons({ actions }: { actions: DealAction[] }): ReactElement {
+  const { deal } = useDealContext();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {actions.map((action, index) => (
+        <ActionButton
+          key={action}
+          action={action}
+          variant={index === 0 && isNextStep(deal, action) ? "filled" : "outlined"}
+          className={index === 0 ? "w-full" : "max-w-full grow"}
+        />
+      ))}
+    </View>
+  );
+}

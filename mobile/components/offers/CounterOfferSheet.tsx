@@ -1,0 +1,29 @@
+import { getCounterpartId, type Deal } from "@hatchport/domain";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createCounterOfferValues } from "@/hooks/offers/offerFormValues";
+import { useOfferForm } from "@/hooks/offers/useOfferForm";
+import { useProfile } from "@/hooks/useAppContext";
+
+import { OfferFields } from "./form/OfferFields";
+import { OfferFormSheet } from "./form/OfferFormSheet";
+
+/** Answers the open offer of `deal` with other terms, or follows one that was rejected or withdrawn. */
+export function CounterOfferSheet({ deal, onClose }: { deal: Deal; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const [initialValues] = useState(() => createCounterOfferValues(profile, deal));
+  const form = useOfferForm(initialValues);
+  const type = deal.currentOfferState === "open" ? "counterOffer" : "renewOffer";
+  return (
+    <OfferFormSheet
+      title={t(type === "counterOffer" ? "dealEvents.offerCountered" : "dealEvents.offerMade")}
+      form={form}
+      buildCommand={({ terms }) => ({ type, dealId: deal.id, offerId: deal.currentOfferId, terms })}
+      onClose={onClose}
+    >
+      <OfferFields form={form} otherUserId={getCounterpartId(deal, profile.id)} />
+    </OfferFormSheet>
+  );
+}

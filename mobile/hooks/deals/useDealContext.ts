@@ -1,0 +1,29 @@
+import type { Deal, DealAction, DealText, Paper, PaperKind } from "@hatchport/domain";
+import { createContext, useContext } from "react";
+
+/** The proof or paper that an action is about. */
+export interface DealActionTarget {
+  /** Defaults to the oldest unanswered proof. */
+  proofId?: string;
+  paper?: Paper;
+  paperKind?: PaperKind;
+}
+
+export interface DealContextValue {
+  deal: Deal;
+  texts: DealText[] | undefined;
+  /** What the signed-in user can do now, the most important action first. */
+  availableActions: DealAction[];
+  /** The action whose command is in flight. */
+  pendingAction: DealAction | undefined;
+  /** Opens the action's form, or sends its command after any confirmation. */
+  startAction(action: DealAction, target?: DealActionTarget): void;
+}
+
+export const DealContext = createContext<DealContextValue | undefined>(undefined);
+
+export function useDealContext(): DealContextValue {
+  const value = useContext(DealContext);
+  if (!value) throw new Error("useDealContext was called outside a DealProvider");
+  return value;
+}
