@@ -8,12 +8,7 @@ import manifest from "../package.json";
 export const FUNCTIONS_DIRECTORY = path.resolve(__dirname, "..");
 
 /** Packages that the platform installs. Everything else is bundled. */
-const EXTERNAL_PACKAGES = [
-  "@browsermt/bergamot-translator",
-  "firebase-admin",
-  "firebase-functions",
-  "tinyld",
-] as const;
+const EXTERNAL_PACKAGES = ["@browsermt/bergamot-translator", "firebase-admin", "firebase-functions"] as const;
 
 /** Bundles `entryFile` as `index.js`, and each `*.worker.ts` as its own file beside it. */
 export function getBundleOptions(entryFile: string, outputDirectory: string): BuildOptions {

@@ -1,4 +1,10 @@
-import { runWithTimeout, type Language, type Translatable } from "@hatchport/domain";
+import {
+  DEFAULT_LANGUAGE,
+  languageSchema,
+  runWithTimeout,
+  type Language,
+  type Translatable,
+} from "@hatchport/domain";
 import * as logger from "firebase-functions/logger";
 
 import { prepareText, type PreparedText } from "./prepareText";
@@ -31,7 +37,9 @@ export async function translateText(
   translator: Translator,
   { text, senderLanguage, targetLanguages, listingMorphs }: TranslationRequest,
 ): Promise<Required<Translatable>> {
-  const source = await prepareText(text, senderLanguage, listingMorphs);
+  // The security rules check only the form of a language code.
+  const supportedLanguage = languageSchema.safeParse(senderLanguage).data ?? DEFAULT_LANGUAGE;
+  const source = await prepareText(text, supportedLanguage, listingMorphs);
   const result: Required<Translatable> = {
     sourceLang: source.language,
     translations: {},

@@ -1,5 +1,5 @@
 import { WORD_END, WORD_START } from "../characterClasses";
-import { buildAlternation } from "./wordList";
+import { buildAlternation } from "../wordList";
 
 const CURRENCY_CODE = buildAlternation(Intl.supportedValuesOf("currency").join(","));
 

@@ -1,5 +1,5 @@
 import { WORD_END, WORD_START } from "../characterClasses";
-import { buildAlternation } from "./wordList";
+import { buildAlternation } from "../wordList";
 
 /** Genera that are also common names, and so are Latin only in front of an epithet. */
 const COMMON_NAME_GENUS = buildAlternation("Python, Boa, Iguana, Gekko, Agama, Naja, Salamandra, Dracaena");

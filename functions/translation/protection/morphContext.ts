@@ -2,7 +2,7 @@ import type { Language } from "@hatchport/domain";
 
 import { WORD_END, WORD_START } from "../characterClasses";
 import type { TextSpan } from "./textSpan";
-import { buildAlternation } from "./wordList";
+import { buildAlternation } from "../wordList";
 
 /** What stands directly around a possible morph name. */
 export interface MorphContext {

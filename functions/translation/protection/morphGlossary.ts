@@ -1,6 +1,6 @@
 import type { Language } from "@hatchport/domain";
 
-import { parseWordList } from "./wordList";
+import { parseWordList } from "../wordList";
 
 interface SpeciesMorphs {
   /** Names with no everyday meaning in English. */

@@ -70,7 +70,9 @@ function isMorphPhrase(phrase: MorphTerm[], source: MorphSource): boolean {
   if (names.length !== 1) return names.length > 1;
 
   const [name] = names;
-  const isDistinctive = MORPH_NAMES.has(name.key) && !ORDINARY_WORDS[source.language]?.has(name.key);
+  // A single word that only a listing has can mean anything, so it needs context in every language.
+  const isKnownName = MORPH_NAMES.has(name.key) || name.key.includes(" ");
+  const isDistinctive = isKnownName && !ORDINARY_WORDS[source.language]?.has(name.key);
   return isDistinctive || hasMorphContext(phrase, name, source);
 }
 

@@ -11,6 +11,8 @@ export interface ProtectedText {
 const MAX_ENGINE_NUMBER = 12;
 /** A placeholder or number, and the one after it when only a space or number punctuation is between them. */
 const ADJACENT_TOKENS = /(\{\d+\}|\d+)(?=(?: *|[.,])(\{\d+\}|\d+))/g;
+const ENDS_WITH_LINK = /(?:https?:\/\/|www\.)[!-~]*$/i;
+const PLACEHOLDER_BEFORE_LINK_CHARACTER = /\{(\d+)\}(?=[.,;:!?]*[\p{sc=Latin}\d'/-])/gu;
 
 export function createTemplate(text: string, spans: TextSpan[]): ProtectedText {
   const pieces: string[] = [];
@@ -26,6 +28,16 @@ export function createTemplate(text: string, spans: TextSpan[]): ProtectedText {
 
 function fillTemplate({ template, pieces }: ProtectedText): string {
   return template.replace(PLACEHOLDER_PATTERN, (_placeholder, index: string) => pieces[Number(index)]);
+}
+
+/** Text that the engine attaches to a link, as in `{0}-Seite`, would become part of it. */
+function detachLinks({ template, pieces }: ProtectedText): ProtectedText {
+  const detachedTemplate = template.replace(
+    PLACEHOLDER_BEFORE_LINK_CHARACTER,
+    (placeholder, index: string) =>
+      ENDS_WITH_LINK.test(pieces[Number(index)]) ? `${placeholder} ` : placeholder,
+  );
+  return { template: detachedTemplate, pieces };
 }
 
 function assertEachPieceOnce({ template, pieces }: ProtectedText): void {
@@ -61,5 +73,5 @@ export function restorePieces(translation: ProtectedText): string {
   assertEachPieceOnce(translation);
   assertNoInventedNumber(translation);
   assertNoJoinedNumbers(translation);
-  return fillTemplate(translation);
+  return fillTemplate(detachLinks(translation));
 }

@@ -13,7 +13,7 @@ export function findSpans(text: string, pattern: RegExp): TextSpan[] {
 }
 
 /** A gap that does not separate two pieces, as in `Pastel, 250 €` or `100 - 120`. */
-const JOINING_GAP = /^(?:[\p{Zs},/+×=–-]{0,3}| x )$/u;
+const JOINING_GAP = /^(?:[\p{Zs},/+×=–-]*| x )$/u;
 
 /** Sorts `spans` and joins those that overlap or have only a joining gap between them. */
 export function mergeSpans(text: string, spans: TextSpan[]): TextSpan[] {

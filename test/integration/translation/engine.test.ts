@@ -1,0 +1,91 @@
+import { rm } from "node:fs/promises";
+import path from "node:path";
+
+import { MAX_MESSAGE_LENGTH, type Language, type Message } from "@hatchport/domain";
+import { collection, getDocs } from "firebase/firestore";
+import { beforeAll, expect, test, vi } from "vitest";
+
+import { openConversation } from "@/services/chat/conversationService";
+
+// The shared test backend uses the phrasebook, so this file runs the production entry on ports of its own.
+// The support modules read the port offset on import, so they are imported again after it changes.
+vi.stubEnv("HATCHPORT_TEST_PORT_OFFSET", String(Number(process.env.HATCHPORT_PORT_OFFSET) + 3000));
+vi.resetModules();
+const { startTestBackend } = await import("../../support/backend");
+const { createClient, stopAllClients } = await import("../../support/clients");
+const { damageModel, installGeneratedModels } = await import("../../support/translation/generatedModels");
+const { ROOT_DIRECTORY, RUNTIME_DIRECTORY } = await import("@hatchport/dev/stack/settings");
+
+const BACKEND_START_TIMEOUT_MS = 240_000;
+
+beforeAll(async () => {
+  const modelsDirectory = path.join(RUNTIME_DIRECTORY, "functions/models");
+  await installGeneratedModels(modelsDirectory, ["en-de", "de-en", "en-es", "en-fr"]);
+  await damageModel(modelsDirectory, "en-fr");
+  const stopBackend = await startTestBackend(path.join(ROOT_DIRECTORY, "functions/index.ts"));
+  return async () => {
+    await stopAllClients();
+    await stopBackend();
+    await rm(modelsDirectory, { recursive: true });
+  };
+}, BACKEND_START_TIMEOUT_MS);
+
+/** Sends `body` between two new traders and returns the processed message as its recipient reads it. */
+async function deliverMessage(body: string, senderLanguage: Language, recipientLanguage: Language) {
+  const sender = await createClient({ language: senderLanguage });
+  const recipient = await createClient({ language: recipientLanguage });
+  const conversationId = await openConversation(sender, recipient.userId);
+
+  async function readMessage() {
+    const { docs } = await getDocs(
+      collection(recipient.firestore, `conversations/${conversationId}/messages`),
+    );
+    return docs[0]?.data() as Message;
+  }
+
+  await sender.outbox.enqueueMessage(conversationId, { kind: "text", body }, senderLanguage);
+  await expect.poll(readMessage).toMatchObject({ isProcessed: true });
+  return readMessage();
+}
+
+test("a message is translated with a direct model", async () => {
+  const message = await deliverMessage("the Banana male het Clown costs €1.250,50 today 🐍", "en", "de");
+
+  expect(message.translations).toEqual({ de: "die Banana männchen het Clown kostet €1.250,50 heute 🐍" });
+});
+
+test("a message is translated through English", async () => {
+  const message = await deliverMessage(
+    "die schlange wiegt 450 g.\nbitte siehe https://example.com/a?b=1&c=2",
+    "de",
+    "es",
+  );
+
+  expect(message.translations).toEqual({
+    es: "la serpiente pesa 450 g.\nporfa mira https://example.com/a?b=1&c=2",
+  });
+});
+
+test("a message of the maximum length is translated whole", async () => {
+  const weights = Array.from({ length: 100 }, (_, index) => 1000 + index);
+  const body = `${weights.map((weight) => `the snake weighs ${weight} g and is healthy.`).join(" ")}!`;
+  const expected = `${weights.map((weight) => `die schlange wiegt ${weight} g und ist gesund.`).join(" ")}!`;
+
+  const message = await deliverMessage(body, "en", "de");
+
+  expect(message.body).toHaveLength(MAX_MESSAGE_LENGTH);
+  expect(message.translations.de).toBe(expected);
+});
+
+test("a less-than sign is text", async () => {
+  const message = await deliverMessage("please see a < b", "en", "de");
+
+  expect(message.translations.de).toBe("bitte siehe a < b");
+});
+
+test("a damaged model delivers the original and marks the translation as failed", async () => {
+  const message = await deliverMessage("the snake eats well", "en", "fr");
+
+  expect(message).toMatchObject({ body: "the snake eats well", translationFailed: true });
+  expect(message.translations).toEqual({});
+});
