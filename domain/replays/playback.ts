@@ -1,3 +1,4 @@
+import type { Language } from "../languages";
 import type { Caption, PinnedItem, StreamHistoryEntry } from "../live";
 
 /** How long a caption stays after its speech has ended. */
@@ -25,6 +26,10 @@ export function findCaptionAt(captions: Caption[], positionMs: number): Caption 
     ({ offsetMs, durationMs }) =>
       offsetMs <= positionMs && positionMs < offsetMs + durationMs + CAPTION_HOLD_MS,
   );
+}
+
+export function needsTranslation({ lang, translations }: Caption, language: Language): boolean {
+  return lang !== language && translations[language] === undefined;
 }
 
 /** Returns the stage at `positionMs`. `history` is ordered by offset. */

@@ -1,5 +1,4 @@
 import { on } from "node:events";
-import { clearTimeout, setTimeout } from "node:timers";
 
 import { AppError } from "@hatchport/domain";
 import type { WebSocket } from "ws";
@@ -33,16 +32,14 @@ async function* readMessages(socket: WebSocket): AsyncGenerator<ClientMessage, u
 
 /** An app cannot observe ping frames, so it gets a message as well. */
 function startHeartbeat(socket: WebSocket): void {
-  const timeout = setTimeout(() => socket.terminate(), HEARTBEAT_TIMEOUT_MS);
+  let lastPongAt = Date.now();
   const interval = setInterval(() => {
+    if (Date.now() - lastPongAt > HEARTBEAT_TIMEOUT_MS) return socket.terminate();
     socket.ping();
     sendMessage(socket, { type: "heartbeat" });
   }, HEARTBEAT_INTERVAL_MS);
-  socket.on("pong", () => timeout.refresh());
-  socket.on("close", () => {
-    clearTimeout(timeout);
-    clearInterval(interval);
-  });
+  socket.on("pong", () => (lastPongAt = Date.now()));
+  socket.on("close", () => clearInterval(interval));
 }
 
 /** Handles one client's messages in order until its socket closes. It never rejects. */
