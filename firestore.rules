@@ -358,19 +358,19 @@ service cloud.firestore {
       }
     }
 
-        match /users/{userId}/clientNotes/{clientId} {
-          // Splitting gives the same list only when every tag is a string.
-          function isTagList(tags) {
-            return tags == [] || (tags.join(',').matches('[^,]{1,30}(,[^,]{1,30}){0,9}')
-              && tags.join(',').split(',') == tags);
-          }
+    match /users/{userId}/clientNotes/{clientId} {
+      // Splitting gives the same list only when every tag is a string.
+      function isTagList(tags) {
+        return tags == [] || (tags.join(',').matches('[^,]{1,30}(,[^,]{1,30}){0,9}')
+          && tags.join(',').split(',') == tags);
+      }
 
-          allow read: if isUser(userId);
-          allow create, update: if isUser(userId)
-            && request.resource.data.keys().hasOnly(['text', 'tags', 'updatedAt'])
-            && request.resource.data.updatedAt == request.time
-            && isText(request.resource.data.text, 0, 2000)
-            && isTagList(request.resource.data.tags);
-        }
+      allow read: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && request.resource.data.keys().hasOnly(['text', 'tags', 'updatedAt'])
+        && request.resource.data.updatedAt == request.time
+        && isText(request.resource.data.text, 0, 2000)
+        && isTagList(request.resource.data.tags);
+    }
   }
 }
