@@ -118,6 +118,8 @@ function getRefusalCode(deal: Deal, userId: string, action: DealAction): string 
   const { by, from, requires } = TRANSITIONS[action];
   const role = getDealRole(deal, userId);
   if (!role || (by !== "either" && by !== role)) return "forbidden";
+  // An ID token stays valid for up to an hour after its account was deleted.
+  if (deal.parties[userId].isDeleted) return "forbidden";
   if (!from.includes(deal.status)) return "dealChanged";
   const unmetCondition = requires.find((condition) => !CONDITIONS[condition](deal, userId));
   return unmetCondition && (ERROR_CODES[unmetCondition] ?? "dealChanged");

@@ -54,18 +54,22 @@ function writeDealAndEvent(transaction: Transaction, { deal, event }: DealChange
   });
 }
 
+/** Writes the deal, its event, the stock and the chat message. Every change to a deal goes through it. */
+export async function writeDealChange(transaction: Transaction, change: DealChange): Promise<void> {
+  await writeStockAndTradeCounts(transaction, change);
+  writeOffersAndProofs(transaction, change);
+  writeDealAndEvent(transaction, change);
+}
+
 type ChangeResult = DealChange | undefined;
 
-/** Writes the deal, its event, the stock and the chat message in one transaction. Every change goes through it. */
+/** Evaluates and writes a change in one transaction. */
 export function commitDealChange(
   evaluate: (transaction: Transaction) => Promise<ChangeResult>,
 ): Promise<ChangeResult> {
   return getDatabase().runTransaction(async (transaction) => {
     const change = await evaluate(transaction);
-    if (!change) return undefined;
-    await writeStockAndTradeCounts(transaction, change);
-    writeOffersAndProofs(transaction, change);
-    writeDealAndEvent(transaction, change);
+    if (change) await writeDealChange(transaction, change);
     return change;
   });
 }
