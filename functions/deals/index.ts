@@ -11,6 +11,12 @@ import { runDealCommand } from "./runDealCommand";
 import { sweepDealDeadlines } from "./sweepDeadlines";
 import { translateEventTexts } from "./translateEventTexts";
 
+/** Does the work that a command does not wait for. */
+export async function processDealEvent(ports: ServerPorts, event: DealEvent): Promise<void> {
+  await refreshCompetingOffers(event);
+  await translateEventTexts(ports.translator, event);
+}
+
 export function createDealFunctions(ports: ServerPorts): FunctionGroup {
   return {
     runDealCommand: defineCallable(
@@ -23,10 +29,7 @@ export function createDealFunctions(ports: ServerPorts): FunctionGroup {
     onDealEventCreated: onDocumentCreated(
       { document: "deals/{dealId}/events/{eventId}", retry: true, ...TRANSLATION_RUNTIME_OPTIONS },
       async ({ data }) => {
-        if (!data) return;
-        const event = decodeDocument<DealEvent>(data);
-        await refreshCompetingOffers(event);
-        await translateEventTexts(ports.translator, event);
+        if (data) await processDealEvent(ports, decodeDocument<DealEvent>(data));
       },
     ),
 

@@ -21,6 +21,8 @@ export interface DealFilter {
   conversationId?: string;
   /** Selects only the deals that the user has put aside, or only the others. */
   isArchived?: boolean;
+  /** Selects only the deals in which it is the user's turn. */
+  isWaiting?: boolean;
   searchText?: string;
 }
 
@@ -38,7 +40,7 @@ function buildContainsUser(field: "waitingOnIds" | "archivedByIds"): string {
 
 /** Lists the stored deals, the one with the latest event first. */
 export function listDeals({ store, userId }: Session, filter: DealFilter, limit?: number): Promise<Deal[]> {
-  const { status, conversationId, isArchived, searchText } = filter;
+  const { status, conversationId, isArchived, isWaiting, searchText } = filter;
   const conditions = ["TRUE"];
   const parameters: string[] = [];
   if (status) {
@@ -51,6 +53,10 @@ export function listDeals({ store, userId }: Session, filter: DealFilter, limit?
   }
   if (isArchived !== undefined) {
     conditions.push(`${isArchived ? "" : "NOT "}${buildContainsUser("archivedByIds")}`);
+    parameters.push(userId);
+  }
+  if (isWaiting) {
+    conditions.push(buildContainsUser("waitingOnIds"));
     parameters.push(userId);
   }
   return store.listDocuments(DEALS, { where: conditions.join(" AND "), parameters, searchText, limit });
