@@ -3,29 +3,34 @@ import type { Caption, PinnedItem, StreamHistoryEntry } from "../live";
 
 /** How long a caption stays after its speech has ended. */
 const CAPTION_HOLD_MS = 3000;
+const MAX_SIMULTANEOUS_CAPTIONS = 2;
 
 export interface ReplayChapter {
   startMs: number;
-  endMs: number;
   pinnedItem: PinnedItem;
 }
 
-/** Returns one chapter for each period in which an item was pinned. `history` is ordered by offset. */
-export function getReplayChapters(history: StreamHistoryEntry[], durationMs: number): ReplayChapter[] {
-  const pinChanges = history.filter(
-    (entry, index) => entry.pinnedItem?.itemId !== history[index - 1]?.pinnedItem?.itemId,
-  );
-  return pinChanges.flatMap(({ offsetMs, pinnedItem }, index) =>
-    pinnedItem ? { startMs: offsetMs, endMs: pinChanges[index + 1]?.offsetMs ?? durationMs, pinnedItem } : [],
+/** Returns one chapter for each time that an item was pinned. `history` is ordered by offset. */
+export function getReplayChapters(history: StreamHistoryEntry[]): ReplayChapter[] {
+  return history.flatMap(({ offsetMs, pinnedItem }, index) =>
+    pinnedItem && pinnedItem.itemId !== history[index - 1]?.pinnedItem?.itemId
+      ? { startMs: offsetMs, pinnedItem }
+      : [],
   );
 }
 
-/** Returns the latest of `captions`, ordered by offset, that is on screen at `positionMs`. */
-export function findCaptionAt(captions: Caption[], positionMs: number): Caption | undefined {
-  return captions.findLast(
-    ({ offsetMs, durationMs }) =>
-      offsetMs <= positionMs && positionMs < offsetMs + durationMs + CAPTION_HOLD_MS,
+export function hasCaptionEnded({ offsetMs, durationMs }: Caption, positionMs: number): boolean {
+  return positionMs >= offsetMs + durationMs + CAPTION_HOLD_MS;
+}
+
+/** Returns each speaker's latest caption that is on screen at `positionMs`. `captions` is ordered by offset. */
+export function getCaptionsAt(captions: Caption[], positionMs: number): Caption[] {
+  const active = captions.filter(
+    (caption) => caption.offsetMs <= positionMs && !hasCaptionEnded(caption, positionMs),
   );
+  return active
+    .filter((caption) => caption === active.findLast(({ speakerId }) => speakerId === caption.speakerId))
+    .slice(-MAX_SIMULTANEOUS_CAPTIONS);
 }
 
 export function needsTranslation({ lang, translations }: Caption, language: Language): boolean {

@@ -24,7 +24,7 @@ const TASK_OPTIONS: TaskQueueOptions = {
 
 export function createReplayFunctions(ports: ServerPorts): FunctionGroup {
   return {
-    runReplayCommand: defineCallable(
+    replayCommand: defineCallable(
       replayCommandSchema,
       (callerId, command) => runReplayCommand(ports, callerId, command),
       TRANSLATION_RUNTIME_OPTIONS,

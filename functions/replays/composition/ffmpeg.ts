@@ -5,6 +5,8 @@ import path from "node:path";
 
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const MAX_REPORTED_LOG_LENGTH = 1000;
+/** Shorter than a task's timeout, so that the task can still store its failure. */
+const PROGRAM_TIMEOUT_MS = 25 * 60 * 1000;
 
 /** The program ran and refused its input, as opposed to being missing or killed. */
 export class MediaError extends Error {}
@@ -12,7 +14,12 @@ export class MediaError extends Error {}
 /** Runs `program` without a shell in `directory`, and returns its standard output. */
 function runProgram(program: string, directory: string, programArguments: string[]): Promise<string> {
   return new Promise((resolve, reject) => {
-    const options = { cwd: directory, maxBuffer: MAX_OUTPUT_BYTES };
+    const options = {
+      cwd: directory,
+      maxBuffer: MAX_OUTPUT_BYTES,
+      timeout: PROGRAM_TIMEOUT_MS,
+      killSignal: "SIGKILL" as const,
+    };
     execFile(program, ["-v", "error", ...programArguments], options, (error, stdout, stderr) => {
       if (!error) return resolve(stdout);
       if (typeof error.code !== "number") return reject(error);

@@ -51,6 +51,7 @@ async function encodeScene(
   sources: Source[],
   outputName: string,
 ): Promise<void> {
+  const frameCount = (scene.endMs - scene.startMs) / FRAME_DURATION_MS;
   const tileChains = await Promise.all(
     scene.tiles.map(async (tile, tileIndex) => {
       const inputIndex = sources.findIndex((source) => source === tile.source);
@@ -61,10 +62,10 @@ async function encodeScene(
               ...getPictureFilters(tile),
             ]
           : await createNameCardFilters(directory, tile, tileIndex);
-      return `${filters.join(",")},setsar=1,tpad=stop=-1:stop_mode=clone[tile${tileIndex}]`;
+      // The padding is finite because ffmpeg never exits when it pads an input without frames indefinitely.
+      return `${filters.join(",")},setsar=1,tpad=stop=${frameCount}:stop_mode=clone[tile${tileIndex}]`;
     }),
   );
-  const frameCount = (scene.endMs - scene.startMs) / FRAME_DURATION_MS;
   const progress = await runFfmpeg(directory, [
     ...SOURCE_GLOBAL_ARGUMENTS,
     ...sources.flatMap((source) => getInputArguments(source, scene.startMs)),

@@ -1,0 +1,66 @@
+import { needsTranslation, type Caption, type StreamHistoryEntry } from "@hatchport/domain";
+import Languages from "lucide-react-native/icons/languages";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CaptionOverlay } from "@/components/live/CaptionOverlay";
+import { StageBanner } from "@/components/live/StageBanner";
+import { useReplayCaptions } from "@/hooks/replays/useReplayCaptions";
+import { useProfile } from "@/hooks/useAppContext";
+import { getErrorText } from "@/utils/errorText";
+
+interface ReplayCaptionsProps {
+  streamId: string;
+  history: StreamHistoryEntry[];
+  positionMs: number;
+  showOriginal: boolean;
+  onShowOriginal(): void;
+}
+
+export function ReplayCaptions({
+  streamId,
+  history,
+  positionMs,
+  showOriginal,
+  onShowOriginal,
+}: ReplayCaptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useProfile();
+  const captions = useReplayCaptions(streamId, positionMs, !showOriginal);
+  const hasGuests = history.some(({ stageUserIds }) => stageUserIds.length > 1);
+
+  function getHeading(caption: Caption): string | undefined {
+    if (captions.isTranslating && needsTranslation(caption, language)) return t("translation.pending");
+    return hasGuests
+      ? history.find(({ names }) => names[caption.speakerId])?.names[caption.speakerId]
+      : undefined;
+  }
+
+  return (
+    <>
+      <View className="pointer-events-none absolute inset-x-3 bottom-2 gap-1">
+        {captions.visibleCaptions.map((caption) => (
+          <CaptionOverlay
+            key={caption.id}
+            caption={caption}
+            speakerName={getHeading(caption)}
+            showOriginal={showOriginal}
+          />
+        ))}
+      </View>
+      {captions.translationError && (
+        <View className="absolute inset-x-3 top-0">
+          <StageBanner
+            icon={Languages}
+            message={`${t("translation.unavailable")}\n${getErrorText(captions.translationError, t)}`}
+            actions={[
+              { label: t("translation.showOriginal"), onPress: onShowOriginal },
+              { label: t("common.retry"), isPrimary: true, onPress: captions.retryTranslation },
+            ]}
+          />
+        </View>
+      )}
+    </>
+  );
+}

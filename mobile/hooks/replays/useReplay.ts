@@ -1,0 +1,29 @@
+import type { ReplayCommand, StreamHistoryEntry } from "@hatchport/domain";
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { getHistorySource, sendReplayCommand } from "@/services/replays/replayService";
+
+import { usePorts } from "../useAppContext";
+import { useLiveSource } from "../useLiveSource";
+import { useSessionMutation, type Mutation } from "../useSessionMutation";
+
+/** Returns the stream's history, which is empty until it has loaded. */
+export function useStreamHistory(streamId: string): StreamHistoryEntry[] {
+  return useLiveSource(getHistorySource(streamId)).data ?? [];
+}
+
+/** A playback URL can expire, and a new one restarts the player, so it lives exactly as long as its view. */
+export function usePlaybackUrl(storedUrl: string | undefined): UseQueryResult<string> {
+  const { stageTransport } = usePorts();
+  return useQuery({
+    queryKey: ["playbackUrl", storedUrl],
+    queryFn: stageTransport && storedUrl ? () => stageTransport.getPlaybackUrl(storedUrl) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: 1,
+  });
+}
+
+export function useReplayCommand({ hasInlineError = false } = {}): Mutation<ReplayCommand> {
+  return useSessionMutation(sendReplayCommand, { hasInlineError });
+}

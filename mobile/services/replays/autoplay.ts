@@ -1,0 +1,3 @@
+export function isAutoplayAllowed(): boolean {
+  return true;
+}
