@@ -2,4 +2,5 @@ export * from "./csv";
 export * from "./item";
 export * from "./itemForm";
 export * from "./itemWrite";
+export * from "./priceChange";
 export * from "./sheets";

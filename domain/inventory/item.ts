@@ -7,6 +7,8 @@ import { amountMinorSchema, currencySchema } from "../money";
 export const MAX_ITEM_PHOTOS = 8;
 export const MAX_ITEM_QUANTITY = 100_000;
 export const MAX_PRIVATE_NOTE_LENGTH = 10_000;
+/** Each shared item is a chat message with its own notification. */
+export const MAX_ITEMS_PER_SHARE = 20;
 /** The most items that one query may read from another trader's inventory. */
 export const MAX_TRADER_ITEMS_PER_QUERY = 200;
 

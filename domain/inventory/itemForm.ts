@@ -7,7 +7,7 @@ import { parseAnimalCount } from "./sheets/quantities";
 type TypedField =
   "title" | "description" | "animalId" | "hatchDate" | "priceMinor" | "quantity" | "groupSize";
 
-export type ItemFormOutput = Omit<ItemFields, "sourceUrl"> & { privateNote: string };
+export type ItemFormOutput = Omit<ItemFields, "photos" | "sourceUrl"> & { privateNote: string };
 /** The editor's state, in which numbers and optional fields are the text that the user typed. */
 export type ItemFormValues = Omit<ItemFormOutput, TypedField> & Record<TypedField, string>;
 
@@ -41,7 +41,7 @@ export function createItemFormSchema({
 }: ItemFormContext): z.ZodType<ItemFormOutput, ItemFormValues> {
   const { title, description, animalId, hatchDate } = itemFieldsSchema.shape;
   return itemFieldsSchema
-    .omit({ sourceUrl: true })
+    .omit({ photos: true, sourceUrl: true })
     .extend({
       title: allowEmptyText(title),
       description: allowEmptyText(description),
@@ -81,7 +81,7 @@ export function toItemFormValues(
     currency: item.currency,
     quantity: String(item.quantity ?? 1),
     groupSize: String(item.groupSize ?? ""),
-    photos: item.photos ?? [],
+    
     listed: item.listed ?? true,
     privateNote,
   };

@@ -62,8 +62,7 @@ function findDateReadings(text: string, orders: DateOrder[]): DateReading[] {
 interface DateContext {
   origin: SheetOrigin;
   locale: string;
-  dateOrder?: DateOrder;
-}
+  }
 
 /** MorphMarket writes `M/D/YYYY`. Continental Europe writes `D.M.YYYY`, and never the reverse with dots. */
 function getConventionalOrder(text: string, { origin, locale }: DateContext): DateOrder | undefined {
@@ -92,7 +91,7 @@ export function readDateColumn(texts: string[], context: DateContext): Map<strin
   );
   return new Map(
     entries.map(({ text, readings }) => {
-      const preferences = [[context.dateOrder], consistentOrders, [getConventionalOrder(text, context)]];
+      const preferences = [consistentOrders, [getConventionalOrder(text, context)]];
       const remaining = preferences.reduce(preferOrders, readings);
       return [text, [...new Map(remaining.map((reading) => [reading.date, reading])).values()]];
     }),

@@ -1,12 +1,12 @@
 import { getCurrencyDigits, tryParseAmount } from "../../money";
 import { getSymbolCurrencies } from "../../money/currencySymbols";
-import type { ItemFields } from "../item";
+import type { ItemPrice } from "../priceChange";
 import { findPriceWord } from "./cellWords";
 import { findHeaderCurrencySymbol, type SheetOrigin } from "./columns";
 
-type Price = Pick<ItemFields, "priceMinor" | "currency">;
 
-export type PriceParser = (text: string, currencyText: string) => Price | "invalidPrice" | "unknownCurrency";
+
+export type PriceParser = (text: string, currencyText: string) => ItemPrice | "invalidPrice" | "unknownCurrency";
 
 interface PriceContext {
   header: string;

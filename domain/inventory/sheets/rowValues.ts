@@ -2,7 +2,7 @@ import { parseMediaUrl } from "../../media";
 import { ITEM_TEXT_LIMITS, MAX_ITEM_PHOTOS, MAX_PRIVATE_NOTE_LENGTH, type ItemFields } from "../item";
 import { findFlag, findSaleState, findSex, isBlankCell } from "./cellWords";
 import type { SheetOrigin } from "./columns";
-import type { DateReading } from "./dates";
+import type { DateOrder, DateReading } from "./dates";
 import type { PriceParser } from "./prices";
 import { parseAnimalCount } from "./quantities";
 import type { RowCells } from "./rowCells";
@@ -12,6 +12,7 @@ export interface RowContext {
   origin: SheetOrigin;
   locale: string;
   ownerId?: string;
+ dateOrder?: DateOrder;
   dateReadings: Map<string, DateReading[]>;
   parsePrice: PriceParser;
   /** The headers of the columns that hold plain notes. */
@@ -36,12 +37,12 @@ function toSingular(category: string): string {
   return category.replace(/(ch|sh|x|tis)es$|(tegu|[^isu])s$/i, "$1$2");
 }
 
-function readHatchDate(row: RowCells, { dateReadings }: RowContext): string | undefined {
+function readHatchDate(row: RowCells, { dateReadings, dateOrder }: RowContext): string | undefined {
   const cell = row.findValueCell("hatchDate");
   if (!cell) return undefined;
   const readings = dateReadings.get(cell.value) ?? [];
-  if (readings.length === 1) return readings[0].date;
-  return row.reportProblem(readings.length === 0 ? "invalidDate" : "ambiguousDate", cell);
+  const reading = readings.length === 1 ? readings[0] : readings.find(({ order }) => order === dateOrder);
+ return reading?.date ?? row.reportProblem(readings.length === 0 ? "invalidDate" : "ambiguousDate", cell);
 }
 
 function readPrice(row: RowCells, { parsePrice }: RowContext): Values | undefined {

@@ -51,8 +51,7 @@ export function ItemPickerSheet({ ownerId, maxCount, onPick, onClose }: ItemPick
 
   const emptyHint = t(isOwner ? "inventory.picker.emptyOwn" : "inventory.picker.emptyTrader");
   const gridProps: StockGridProps = {
-    searchText,
-    selectedItems: isMultiple ? itemsById : undefined,
+    searchText, scrollKey: searchText, selectedItems: isMultiple ? itemsById : undefined,
     onPress: isMultiple ? toggleItem : (item) => pickItems([item]),
     emptyState: searchText ? (
       <NoMatches />

@@ -6,6 +6,7 @@ import {
   listSpecies,
   type InventoryFilter,
 } from "@/services/inventory/inventoryQueries";
+import { waitForInventory } from "@/services/inventory/inventorySync";
 
 import { useLocalList, useLocalQuery, type LocalList } from "../useLocalQuery";
 import { useSessionMutation, type Mutation } from "../useSessionMutation";
@@ -16,9 +17,17 @@ export function useInventory(filter: InventoryFilter): LocalList<InventoryItem> 
   );
 }
 
+export function useIsInventoryEmpty(): boolean {
+  const queryKey = { collections: [INVENTORY], key: ["firstInventoryItem"] };
+  return useLocalList(queryKey, (session) => listItems(session, {}, 1)).data?.length === 0;
+}
+
 /** Loads every item that matches a filter, including those that are not on screen. */
 export function useLoadMatchingItems(): Mutation<InventoryFilter, InventoryItem[]> {
-  return useSessionMutation(listItems);
+  return useSessionMutation(async (session, filter) => {
+    await waitForInventory(session);
+    return listItems(session, filter);
+  });
 }
 
 /** The query scans every row, so it runs only while `isEnabled`. */

@@ -2,9 +2,15 @@ import type { InventoryItem } from "@hatchport/domain";
 import { selectionAsync } from "expo-haptics";
 import { useCallback, useState } from "react";
 
+type ItemsById = ReadonlyMap<string, InventoryItem>;
+
+const NO_ITEMS: ItemsById = new Map();
+
 export interface ItemSelection {
-  /** The selected items by id, in the order in which they were selected. */
-  itemsById: ReadonlyMap<string, InventoryItem>;
+  /** True from the first toggle or addition until `clearItems`, even while nothing is selected. */
+  isActive: boolean;
+  /** In the order in which the items were selected. */
+  itemsById: ItemsById;
   toggleItem(item: InventoryItem): void;
   addItems(items: InventoryItem[]): void;
   clearItems(): void;
@@ -12,7 +18,7 @@ export interface ItemSelection {
 
 /** Holds a selection that survives changes of search and filter. */
 export function useItemSelection(): ItemSelection {
-  const [itemsById, setItemsById] = useState<ItemSelection["itemsById"]>(new Map());
+  const [itemsById, setItemsById] = useState<ItemsById>();
   const toggleItem = useCallback((item: InventoryItem) => {
     void selectionAsync();
     setItemsById((current) => {
@@ -22,10 +28,11 @@ export function useItemSelection(): ItemSelection {
     });
   }, []);
   return {
-    itemsById,
+    isActive: itemsById !== undefined,
+    itemsById: itemsById ?? NO_ITEMS,
     toggleItem,
     addItems: (items) =>
-      setItemsById((current) => new Map([...current, ...items.map((item) => [item.id, item] as const)])),
-    clearItems: useCallback(() => setItemsById(new Map()), []),
+      setItemsById((current = NO_ITEMS) => new Map([...current, ...items.map((item) => [item.id, item] as const)])),
+    clearItems: useCallback(() => setItemsById(undefined), []),
   };
 }

@@ -93,9 +93,3 @@ export async function listSpecies({ store }: Session): Promise<string[]> {
   );
   return rows.map((row) => row.species);
 }
-
-/** Returns the text of every private note by item id. */
-export async function getPrivateNotes({ store }: Session): Promise<Map<string, string>> {
-  const notes = await store.listDocuments(ITEM_NOTES);
-  return new Map(notes.map((note) => [note.id, note.text]));
-}

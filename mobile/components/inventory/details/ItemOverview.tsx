@@ -1,0 +1,52 @@
+import type { InventoryItem } from "@hatchport/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DetailPanel, DetailRow, LinkedText, Text } from "@/components/core";
+import { useItemTexts } from "@/hooks/inventory/useItemTexts";
+import { useLanguage } from "@/hooks/useLanguage";
+import { formatCalendarDate } from "@/utils/dateFormat";
+
+import { ItemStatusPill } from "../ItemStatusPill";
+import { ItemGallery } from "./ItemGallery";
+
+/** Everything about an item that both its owner and a buyer see. */
+export function ItemOverview({ item }: { item: InventoryItem }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { title, price } = useItemTexts(item);
+  const details = [
+    ["species", item.species],
+    ["morph", item.morph],
+    ["sex", t(`inventory.sex.${item.sex}`)],
+    ["hatchDate", item.hatchDate && formatCalendarDate(item.hatchDate, language)],
+    ["quantity", String(item.quantity)],
+    ["groupSize", item.groupSize?.toString()],
+    ["animalId", item.animalId],
+  ] as const;
+  const unitText = item.groupSize ? t("inventory.perGroup") : item.quantity > 1 && t("inventory.perAnimal");
+  return (
+    <>
+      <ItemGallery item={item} />
+      <View className="gap-1">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="heading" color="accent">
+            {price}
+            {unitText && <Text variant="caption" color="muted">{` ${unitText}`}</Text>}
+          </Text>
+          <ItemStatusPill item={item} />
+        </View>
+      </View>
+      {item.description ? <LinkedText color="secondary">{item.description}</LinkedText> : null}
+      <DetailPanel>
+        {details.map(([field, value]) =>
+          value ? <DetailRow key={field} label={t(`inventory.fields.${field}`)} value={value} /> : null,
+        )}
+      </DetailPanel>
+    </>
+  );
+}
