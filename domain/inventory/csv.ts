@@ -7,10 +7,10 @@ export type CsvCell = string | number | undefined;
 export const CSV_MIME_TYPE = "text/csv";
 
 /**
- * Text that a spreadsheet would not keep: a formula, or digits that it would round or strip of leading
- * zeros. Leading apostrophes are part of the pattern, so that escaping can be reversed exactly.
+ * Text that a spreadsheet would not keep: a formula, or digits that it would round, strip of leading zeros or
+ * turn into a date. Leading apostrophes match too, so that escaping can be reversed exactly.
  */
-const UNSAFE_TEXT = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r]|(?:0\d+|\d{13,}|\d+e\d+)$)/i;
+const UNSAFE_TEXT = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r]|(?:0\d+|\d{13,}|\d+e\d+|\d{1,2}(?:[-/]\d+){1,2})$)/i;
 
 /** Formats rows as a spreadsheet in `locale` expects them: UTF-8 with a BOM, and `;` where `,` is the decimal mark. */
 export function formatCsv(rows: CsvCell[][], locale = "en"): string {

@@ -33,8 +33,11 @@ export function isHatchDate(text: string): boolean {
   return /^(19|20)\d\d(-\d\d){0,2}$/.test(text) && calendarDateSchema.safeParse(firstDay).success;
 }
 
+/** Pasted text often has these. They are stored as spaces, or one species would appear twice in the filter. */
+export const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
+
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, "tooLong");
+  return z.string().trim().overwrite((text) => text.replace(NO_BREAK_SPACES, " ")).max(maxLength, "tooLong");
 }
 
 /** The fields that an owner writes. Every signed-in user can read all of them while the item is listed. */

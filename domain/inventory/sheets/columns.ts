@@ -1,3 +1,4 @@
+import { normalizeSearchText } from "../../common";
 import { getSymbolCurrencies } from "../../money/currencySymbols";
 import { createVocabulary, toVocabularyKey } from "./vocabulary";
 
@@ -60,7 +61,11 @@ export interface SheetColumn {
 export type SheetOrigin = "morphMarket" | "hatchport" | "custom";
 
 const REPEATABLE_FIELDS: SheetField[] = ["photos", "listed", "privateNote"];
-const MORPH_MARKET_KEYS = ["category", "title", "animalid"];
+/** Vague names, which get their field only if no other header names it. */
+const FALLBACK_KEYS = ["category", "name", "year", "id", "code", "state", "stock"];
+const PRIVATE_HEADER = /wholesale|priva[td]|prive|prywat|mayorista|grosshandel|grossiste|ingrosso|atacado|groothandel|hurtow|卸|批发/;
+const MORPH_MARKET_KEYS = ["title", "animalid", "maturity", "traits", "photourls", "mmurl"];
+const MIN_MORPH_MARKET_KEY_COUNT = 2;
 
 const findHeaderName = createVocabulary(HEADER_NAMES);
 
@@ -80,7 +85,8 @@ export function findHeaderField(header: string): SheetField | undefined {
 
 export function detectSheetOrigin(headers: string[]): SheetOrigin {
   const keys = headers.map(toVocabularyKey);
-  if (MORPH_MARKET_KEYS.every((key) => keys.includes(key))) return "morphMarket";
+  const keyCount = MORPH_MARKET_KEYS.filter((key) => keys.includes(key)).length;
+if (keys.includes("category") && keyCount >= MIN_MORPH_MARKET_KEY_COUNT) return "morphMarket";
   return keys.some((key) => findHeaderName(key) === "itemId") ? "hatchport" : "custom";
 }
 
@@ -90,19 +96,24 @@ export function mapColumns(headers: string[], samples: string[], mapping: Column
   // The status in an export is derived from the stock, so only its quantity and listing are read back.
   if (detectSheetOrigin(headers) === "hatchport") usedFields.add("status");
 
-  function claimField(field: SheetField | undefined): SheetField | null {
+  function claimField({ index, header, isPrivate }: SheetColumn): SheetField | null {
+    if (mapping[index] === null) return null;
+    if (isPrivate) return "privateNote";
+    if (mapping[index]) return mapping[index];
+    const field = findHeaderField(header);
     if (!field || (usedFields.has(field) && !REPEATABLE_FIELDS.includes(field))) return null;
     usedFields.add(field);
     return field;
   }
 
-  return headers.map((header, index) => {
-    const isPrivate = /wholesale|^private/.test(toVocabularyKey(header));
-    const column = { index, header, sample: samples[index], isPrivate };
-    if (mapping[index] === null) return { ...column, field: null };
-    if (isPrivate) return { ...column, field: "privateNote" };
-    return { ...column, field: mapping[index] ?? claimField(findHeaderField(header)) };
+  const columns = headers.map((header, index): SheetColumn => {
+    const isPrivate = PRIVATE_HEADER.test(normalizeSearchText(header));
+    return { index, header, sample: samples[index], field: null, isPrivate };
   });
+  const isFallback = ({ header }: SheetColumn): boolean => FALLBACK_KEYS.includes(toVocabularyKey(header));
+  const claimOrder = [...columns.filter((column) => !isFallback(column)), ...columns.filter(isFallback)];
+  for (const column of claimOrder) column.field = claimField(column);
+  return columns;
 }
 
 /** Returns `mapping` with `field` assigned to one column, and taken from any other that may not share it. */

@@ -15,6 +15,7 @@ interface PriceContext {
   locale: string;
 }
 
+const SCIENTIFIC_NOTATION = /^\d+([.,]\d+)?e[+-]\d+$/i;
 const LOCALES_BY_DECIMAL_MARK: Record<string, string> = { ".": "en", ",": "de" };
 
 /** A sheet may come from another country than its reader, so `230,50` in one row settles `1.250` in the others. */
@@ -25,7 +26,7 @@ function findNumberLocale(texts: string[]): string | undefined {
 
 /** Returns the one currency that `symbol` can mean, preferring `defaultCurrency` for a shared symbol like `$`. */
 function resolveCurrency(symbol: string, defaultCurrency: string): string | undefined {
-  const candidates = getSymbolCurrencies(symbol);
+  const candidates = getSymbolCurrencies(symbol.normalize("NFKC"));
   if (candidates.includes(defaultCurrency)) return defaultCurrency;
   return candidates.length === 1 ? candidates[0] : undefined;
 }
@@ -47,7 +48,9 @@ export function createPriceParser(texts: string[], context: PriceContext): Price
     const exportedMark =
       context.origin === "hatchport" && getCurrencyDigits(currency) === 3 && /[.,]/.exec(text);
     const locale = exportedMark ? LOCALES_BY_DECIMAL_MARK[exportedMark[0]] : columnLocale;
-    const priceMinor = tryParseAmount(text, currency, locale);
+    const priceMinor = SCIENTIFIC_NOTATION.test(text)
+ ? tryParseAmount(String(Number(text.replace(",", "."))), currency, LOCALES_BY_DECIMAL_MARK["."])
+ : tryParseAmount(text, currency, locale);
     return priceMinor === undefined ? "invalidPrice" : { priceMinor, currency };
   }
 

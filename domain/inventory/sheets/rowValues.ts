@@ -1,5 +1,5 @@
 import { parseMediaUrl } from "../../media";
-import { ITEM_TEXT_LIMITS, MAX_ITEM_PHOTOS, MAX_PRIVATE_NOTE_LENGTH, type ItemFields } from "../item";
+import { ITEM_TEXT_LIMITS, MAX_ITEM_PHOTOS, MAX_PRIVATE_NOTE_LENGTH, NO_BREAK_SPACES, type ItemFields } from "../item";
 import { findFlag, findSaleState, findSex, isBlankCell } from "./cellWords";
 import type { SheetOrigin } from "./columns";
 import type { DateOrder, DateReading } from "./dates";
@@ -25,8 +25,9 @@ const URL_SEPARATOR = /[\s,;|]+(?=(?:https?|media):\/\/)|\s+/i;
 /** Private yes-or-no columns in which yes also hides the item. */
 const RESTRICTION_HEADER = /^(wholesale.?only|private)$/i;
 
+
 function readText(row: RowCells, field: Exclude<keyof typeof ITEM_TEXT_LIMITS, "url">): string | undefined {
-  const text = row.getText(field);
+const text = row.getText(field)?.replace(NO_BREAK_SPACES, " ");
   if (text && text.length > ITEM_TEXT_LIMITS[field])
     row.reportProblem("textTooLong", row.findValueCell(field));
   return text;

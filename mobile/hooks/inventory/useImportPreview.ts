@@ -1,5 +1,5 @@
 import {
-  getDefaultCurrency,
+  
   parseInventorySheet,
   planImport,
   type InventorySheet,
@@ -16,6 +16,7 @@ import type { Loadable } from "@/types/loadable";
 import { useProfile } from "../useAppContext";
 import { useDebouncedValue } from "../useDebouncedValue";
 import { useLocalQuery } from "../useLocalQuery";
+import { useUsualCurrency } from "./useInventory";
 
 const PARSE_DEBOUNCE_MS = 250;
 
@@ -29,9 +30,9 @@ export interface ParsedSheet {
 
 /** Parses `text`, and parses it again whenever the user answers a question about it. */
 export function useParsedSheet(text: string): ParsedSheet {
-  const { id, country, language } = useProfile();
-  const [options, setOptions] = useState<SheetOptions>({
-    currency: getDefaultCurrency(country),
+  const { id, language } = useProfile();
+const currency = useUsualCurrency();
+  const [options, setOptions] = useState<SheetOptions>({ currency,
     locale: language,
     ownerId: id,
   });

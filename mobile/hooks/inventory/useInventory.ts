@@ -1,4 +1,4 @@
-import type { InventoryItem } from "@hatchport/domain";
+import { getDefaultCurrency, type InventoryItem } from "@hatchport/domain";
 
 import {
   INVENTORY,
@@ -8,6 +8,7 @@ import {
 } from "@/services/inventory/inventoryQueries";
 import { waitForInventory } from "@/services/inventory/inventorySync";
 
+import { useProfile } from "../useAppContext";
 import { useLocalList, useLocalQuery, type LocalList } from "../useLocalQuery";
 import { useSessionMutation, type Mutation } from "../useSessionMutation";
 
@@ -17,9 +18,19 @@ export function useInventory(filter: InventoryFilter): LocalList<InventoryItem> 
   );
 }
 
+function useLatestItems(): InventoryItem[] | undefined {
+  const queryKey = { collections: [INVENTORY], key: ["latestInventoryItem"] };
+  return useLocalList(queryKey, (session) => listItems(session, {}, 1)).data;
+}
+
 export function useIsInventoryEmpty(): boolean {
-  const queryKey = { collections: [INVENTORY], key: ["firstInventoryItem"] };
-  return useLocalList(queryKey, (session) => listItems(session, {}, 1)).data?.length === 0;
+  return useLatestItems()?.length === 0;
+}
+
+/** Returns the currency of the item that changed last, or else that of the user's country. */
+export function useUsualCurrency(): string {
+  const { country } = useProfile();
+  return useLatestItems()?.[0]?.currency ?? getDefaultCurrency(country);
 }
 
 /** Loads every item that matches a filter, including those that are not on screen. */

@@ -1,6 +1,6 @@
 import {
   createItemFormSchema,
-  getDefaultCurrency,
+  
   toCalendarDate,
   toItemFormValues,
   type ItemFormOutput,
@@ -14,10 +14,11 @@ import { saveItem, type EditedItem } from "@/services/inventory/itemService";
 import type { PhotoValue } from "@/types/pickedFile";
 import { navigateBack } from "@/utils/navigation";
 
-import { useProfile, useSession } from "../useAppContext";
+import {  useSession } from "../useAppContext";
 import { useDiscardGuard } from "../useDiscardGuard";
 import { useLanguage } from "../useLanguage";
 import { useSessionMutation } from "../useSessionMutation";
+import { useUsualCurrency } from "./useInventory";
 
 export type ItemFormControl = Control<ItemFormValues, unknown, ItemFormOutput>;
 
@@ -34,13 +35,13 @@ interface ItemForm {
 /** The state of the item editor. Without `current` it creates an item. */
 export function useItemForm(current: EditedItem | undefined): ItemForm {
   const locale = useLanguage();
-  const { country } = useProfile();
+  const currency = useUsualCurrency();
   const session = useSession();
   const [original] = useState(current);
   const [itemId] = useState(() => original?.item.id ?? session.createId());
   const [editedPhotos, setPhotos] = useState<PhotoValue[]>();
   const photos = editedPhotos ?? original?.item.photos ?? [];
-  const initialFields = original?.item ?? { currency: getDefaultCurrency(country) };
+  const initialFields = original?.item ?? { currency };
 
   const { control, handleSubmit, formState } = useForm<ItemFormValues, unknown, ItemFormOutput>({
     defaultValues: toItemFormValues(initialFields, original?.privateNote ?? "", locale),
