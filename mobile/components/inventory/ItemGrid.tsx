@@ -1,5 +1,6 @@
 import type { InventoryItem } from "@hatchport/domain";
-import type { ReactElement } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { FLOATING_BUTTON_CLEARANCE, List, LoadableView, Skeleton } from "@/components/core";
@@ -36,6 +37,8 @@ interface ItemGridProps extends Pick<ItemCardProps, "onPress" | "onLongPress"> {
   emptyState: ReactElement;
   /** Scrolls with the cards, and stays mounted while they load. */
   header?: ReactElement;
+  /** The grid scrolls to the top whenever this value changes. */
+  scrollKey?: unknown;
 }
 
 /** Two columns of item cards that load more as the user scrolls. */
@@ -44,11 +47,17 @@ export function ItemGrid({
   selectedItems,
   emptyState,
   header,
+  scrollKey,
   ...cardProps
 }: ItemGridProps): ReactElement {
+  const listRef = useRef<FlashListRef<InventoryItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
   return (
     <View className="flex-1 overflow-hidden">
       <List
+        {...{ ref: listRef }}
         data={items.data}
         numColumns={2}
         extraData={selectedItems}
