@@ -1,9 +1,21 @@
 const FULL_WIDTH_SENTENCE_GAP = /(?<=[。！？]) /g;
 
+/** The engine cuts a sentence at 128 tokens, even inside a word, so longer ones are split before it. */
+const MAX_SENTENCE_LENGTH = 200;
+
+/** Where a long sentence can end, best first. A full stop before a lower-case word is common in chat. */
+const SPLIT_POINTS = ["$", "[.;] ", "(?:, |[、，；])", String.raw`\s`, String.raw`(?<!\{\d*)`];
+const SENTENCE_PART = new RegExp(
+  SPLIT_POINTS.map((splitPoint) => `.{1,${MAX_SENTENCE_LENGTH}}${splitPoint}`).join("|"),
+  "gsu",
+);
+
 function splitSentences(line: string, segmenter: Intl.Segmenter): string[] {
   // The segmenter would attach the brace in `。{0}` to the sentence before it.
-  const segments = segmenter.segment(line.replace(/[{}]/g, "0"));
-  return Array.from(segments, ({ index, segment }) => line.slice(index, index + segment.length).trim());
+  const segments = [...segmenter.segment(line.replace(/[{}]/g, "0"))];
+  return segments
+    .flatMap(({ index, segment }) => line.slice(index, index + segment.length).match(SENTENCE_PART) ?? [])
+    .map((sentence) => sentence.trim());
 }
 
 export function hasWords(template: string): boolean {

@@ -9,7 +9,7 @@ const GENUS = buildAlternation(`
   Avicularia, Basiliscus, Boaedon, Boiga, Bombina, Brachypelma, Candoia, Caribena, Centrochelys, Ceratophrys
   Chamaeleo, Chelonoidis, Chlamydosaurus, Chrysemys, Corallus, Correlophus, Corucia, Ctenosaura, Cuora, Cyclura
   Dendrobates, Drymarchon, Egernia, Elaphe, Epicrates, Eryx, Eublepharis, Eunectes, Euprepiophis
-  Eurydactylodes, Furcifer, Geochelone, Gongylophis, Goniurosaurus, Gonyosoma, Grammostola, Graptemys
+  Eurydactylodes, Furcifer, Geochelone, Gonatodes, Gongylophis, Goniurosaurus, Gonyosoma, Grammostola, Graptemys
   Heloderma, Hemitheconyx, Heterodon, Indotestudo, Kinosternon, Lacerta, Lampropeltis, Leiopython
   Lepidodactylus, Liasis, Lichanura, Litoria, Lygodactylus, Malaclemys, Malayopython, Mantella, Mauremys
   Mniarogekko, Morelia, Nephrurus, Oophaga, Oreocryptophis, Pantherophis, Paroedura, Phelsuma, Phyllobates
@@ -31,7 +31,7 @@ const KNOWN_EPITHET = buildAlternation(`
 `);
 
 const LATIN_ENDING = buildAlternation(
-  "ensis, atus, atum, oides, icus, inus, alis, aris, osus, iae, ceps, orum",
+  "ensis, atus, atum, oides, icus, inus, alis, aris, osus, iae, ii, ceps, orum",
 );
 const EPITHET = `(?:${KNOWN_EPITHET}|[a-z]{3,20}${LATIN_ENDING})${WORD_END}`;
 

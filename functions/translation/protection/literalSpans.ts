@@ -1,6 +1,7 @@
 import { CJK_LETTERS, WORD_END } from "../characterClasses";
 import { FIGURE_PATTERNS } from "./figurePatterns";
 import { LATIN_NAME_PATTERNS } from "./latinNames";
+import { MORPH_ABBREVIATION_PATTERN } from "./morphGlossary";
 import { findSpans, type TextSpan } from "./textSpan";
 
 // Chinese and Japanese put no space after a link, so their letters end it unless they start a path segment.
@@ -43,6 +44,7 @@ const LITERAL_PATTERNS = [
   ...REFERENCE_PATTERNS,
   ...FIGURE_PATTERNS,
   ...LATIN_NAME_PATTERNS,
+  MORPH_ABBREVIATION_PATTERN,
   SYMBOL_PATTERN,
 ];
 

@@ -10,6 +10,8 @@ export interface MorphContext {
   followsAnimalNoun: boolean;
   followsDeterminer: boolean;
   precedesAnimalNoun: boolean;
+  /** As in `banana is sold`. */
+  precedesSaleStatus: boolean;
   startsSentence: boolean;
   /** No word follows directly, as in `Banana, 250 €` or `Clown?`. */
   endsPhrase: boolean;
@@ -24,7 +26,7 @@ const SEX_NOUN = buildAlternation(`
 const ANIMAL_NOUN = buildAlternation(`
   morphs?, genes?, combos?, hatchlings?, clutch, pair, boys?, girls?, balls?, pythons?, boas?, geckos?, corn
   hognose, retics?, dragons?, fase, gen, pitón, crías?, königspython, nachzucht(?:en)?, jungtiere?, phase, gène
-  pitone, geco, píton, filhotes?, koningspython, man, vrouw, pytona?, gekona?, odmian[ay]
+  pitone, geco, píton, filhotes?, koningspython, man, vrouw, pytona?, gekona?, odmian[ay], baby, babies, projects?
 `);
 const DETERMINER = buildAlternation(`
   the, that, this, your, my, el, la, ese, esa, tu, mi, der, die, den, dein, deinen, le, ce, cette, votre, il
@@ -37,6 +39,7 @@ const ANIMAL_NOUN_BEFORE = new RegExp(`${WORD_START}${ANIMAL_NOUN} $`, "iu");
 const DETERMINER_BEFORE = new RegExp(`${WORD_START}${DETERMINER} $`, "iu");
 const RATIO_OR_PERCENTAGE_BEFORE = /(?:\d[.,]\d{1,2}|\d ?%) ?$/;
 const SENTENCE_START_BEFORE = /(?:^|[.!?¿¡\n])[^\p{L}\p{N}]*$/u;
+const SALE_STATUS_AFTER = /^ (?:is |was )?(?:still )?(?:available|for sale|reserved|sold)\b/i;
 const WORD_AFTER = /^[ '’-]?\p{L}/u;
 
 export function getMorphContext(text: string, { start, end }: TextSpan, language: Language): MorphContext {
@@ -48,6 +51,7 @@ export function getMorphContext(text: string, { start, end }: TextSpan, language
     followsAnimalNoun: SEX_NOUN_BEFORE.test(before) || (language !== "en" && ANIMAL_NOUN_BEFORE.test(before)),
     followsDeterminer: DETERMINER_BEFORE.test(before),
     precedesAnimalNoun: NOUN_AFTER.test(after),
+    precedesSaleStatus: SALE_STATUS_AFTER.test(after),
     startsSentence: SENTENCE_START_BEFORE.test(before),
     endsPhrase: !WORD_AFTER.test(after),
   };

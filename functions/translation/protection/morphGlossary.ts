@@ -98,4 +98,7 @@ export const MORPH_MODIFIERS = new Set(
   `),
 );
 
+/** Abbreviations count only in upper case: "bel" and "od" are words in French, Italian, Dutch and Polish. */
+export const MORPH_ABBREVIATION_PATTERN = /\b(?:BEL|DG|HGW|LW|OD|TSK|W&Y|YB)\b/g;
+
 export const HET_WORDS = new Set(["het", "hets", "heterozygous"]);

@@ -21,7 +21,8 @@ const UNKNOWN_HET_TRAIT = /\b[Hh]et\.? \p{Lu}\p{sc=Latin}+/gu;
 function isSamePhrase(text: string, previous: MorphTerm, term: MorphTerm): boolean {
   const gap = text.slice(previous.end, term.start);
   const isNotation = previous.kind === "het" || (previous.kind === "modifier" && term.kind === "het");
-  return TERM_GAP.test(gap) || (isNotation && NOTATION_GAP.test(gap));
+  const isNameList = previous.kind === "name" && term.kind === "name" && gap === ", ";
+  return TERM_GAP.test(gap) || isNameList || (isNotation && NOTATION_GAP.test(gap));
 }
 
 /** Groups terms that follow each other, such as `Super Pastel het Clown`. */
@@ -56,6 +57,7 @@ function hasMorphContext(phrase: MorphTerm[], name: MorphTerm, source: MorphSour
   const context = getMorphContext(text, getPhraseSpan(phrase), language);
   if (context.followsRatioOrPercentage || context.followsAnimalNoun || context.precedesAnimalNoun)
     return true;
+  if (context.precedesSaleStatus) return true;
 
   const isCapitalised = /^\p{Lu}\p{Ll}/u.test(text.slice(name.start, name.end));
   if (listingNames.latinNames.has(name.key)) return isCapitalised || context.followsDeterminer;

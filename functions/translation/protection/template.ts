@@ -1,5 +1,5 @@
 import { PLACEHOLDER_PATTERN } from "../translator";
-import { mergeSpans, type TextSpan } from "./textSpan";
+import { findSpans, mergeSpans, type TextSpan } from "./textSpan";
 
 export interface ProtectedText {
   /** The text with `{index}` in place of each piece. */
@@ -9,8 +9,8 @@ export interface ProtectedText {
 
 /** An engine rightly writes "two" or "March" with digits in Japanese. A larger number is taken as invented. */
 const MAX_ENGINE_NUMBER = 12;
-/** A placeholder or number, and the one after it when only a space or number punctuation is between them. */
-const ADJACENT_TOKENS = /(\{\d+\}|\d+)(?=(?: *|[.,])(\{\d+\}|\d+))/g;
+const PLACEHOLDER_OR_NUMBER = /\{\d+\}|\d+/g;
+const DIGIT_GROUP_SEPARATOR = /^(?: *|[.,])$/;
 const ENDS_WITH_LINK = /(?:https?:\/\/|www\.)[!-~]*$/i;
 const PLACEHOLDER_BEFORE_LINK_CHARACTER = /\{(\d+)\}(?=[.,;:!?]*[\p{sc=Latin}\d'/-])/gu;
 
@@ -59,10 +59,15 @@ function assertNoInventedNumber({ template }: ProtectedText): void {
 
 /** "2 for 500" must not become "2 500" or "2,500". */
 function assertNoJoinedNumbers({ template, pieces }: ProtectedText): void {
-  for (const [, first, second] of template.matchAll(ADJACENT_TOKENS)) {
-    const [left, right] = [first, second].map((token) => fillTemplate({ template: token, pieces }));
-    if (/\d$/.test(left) && /^\d/.test(right)) {
-      throw new Error(`The translation joins ${first} and ${second} into one number`);
+  const tokens = findSpans(template, PLACEHOLDER_OR_NUMBER).map((span) => ({
+    ...span,
+    text: fillTemplate({ template: template.slice(span.start, span.end), pieces }),
+  }));
+  for (let index = 1; index < tokens.length; index++) {
+    const [left, right] = [tokens[index - 1], tokens[index]];
+    const gap = template.slice(left.end, right.start);
+    if (/\d$/.test(left.text) && DIGIT_GROUP_SEPARATOR.test(gap) && /^\d/.test(right.text)) {
+      throw new Error(`The translation joins two numbers at offset ${left.end}`);
     }
   }
 }

@@ -1,8 +1,7 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
 
-import { MAX_MESSAGE_LENGTH, type Language, type Message } from "@hatchport/domain";
-import { collection, getDocs } from "firebase/firestore";
+import { MAX_MESSAGE_LENGTH, toListingRef, type Language } from "@hatchport/domain";
 import { beforeAll, expect, test, vi } from "vitest";
 
 import { openConversation } from "@/services/chat/conversationService";
@@ -12,6 +11,8 @@ import { openConversation } from "@/services/chat/conversationService";
 vi.stubEnv("HATCHPORT_TEST_PORT_OFFSET", String(Number(process.env.HATCHPORT_PORT_OFFSET) + 3000));
 vi.resetModules();
 const { startTestBackend } = await import("../../support/backend");
+const { createChat, enqueueText, readServerMessages } = await import("../../support/chats");
+const { createItem } = await import("../../support/items");
 const { createClient, stopAllClients } = await import("../../support/clients");
 const { damageModel, installGeneratedModels } = await import("../../support/translation/generatedModels");
 const { ROOT_DIRECTORY, RUNTIME_DIRECTORY } = await import("@hatchport/dev/stack/settings");
@@ -30,22 +31,19 @@ beforeAll(async () => {
   };
 }, BACKEND_START_TIMEOUT_MS);
 
-/** Sends `body` between two new traders and returns the processed message as its recipient reads it. */
+/** Waits until the trigger has processed the message at `index`, and returns it. */
+async function waitForProcessedMessage(conversationId: string, index: number) {
+  const readMessage = async () => (await readServerMessages(conversationId))[index];
+  await expect.poll(readMessage).toMatchObject({ isProcessed: true });
+  return readMessage();
+}
+
 async function deliverMessage(body: string, senderLanguage: Language, recipientLanguage: Language) {
   const sender = await createClient({ language: senderLanguage });
   const recipient = await createClient({ language: recipientLanguage });
   const conversationId = await openConversation(sender, recipient.userId);
-
-  async function readMessage() {
-    const { docs } = await getDocs(
-      collection(recipient.firestore, `conversations/${conversationId}/messages`),
-    );
-    return docs[0]?.data() as Message;
-  }
-
-  await sender.outbox.enqueueMessage(conversationId, { kind: "text", body }, senderLanguage);
-  await expect.poll(readMessage).toMatchObject({ isProcessed: true });
-  return readMessage();
+  await enqueueText(sender, conversationId, body);
+  return waitForProcessedMessage(conversationId, 0);
 }
 
 test("a message is translated with a direct model", async () => {
@@ -88,4 +86,16 @@ test("a damaged model delivers the original and marks the translation as failed"
 
   expect(message).toMatchObject({ body: "the snake eats well", translationFailed: true });
   expect(message.translations).toEqual({});
+});
+
+test("the morph name of a listing in the chat is not translated", async () => {
+  const { sender, conversationId } = await createChat();
+  const listingRef = toListingRef(await createItem(sender.userId, { morph: "Snake Eye" }));
+  await sender.outbox.enqueueMessage(conversationId, { kind: "listing", body: "", listingRef }, "en");
+  await waitForProcessedMessage(conversationId, 0);
+
+  await enqueueText(sender, conversationId, "the snake is snake eye");
+
+  const message = await waitForProcessedMessage(conversationId, 1);
+  expect(message.translations.de).toBe("die schlange ist snake eye");
 });

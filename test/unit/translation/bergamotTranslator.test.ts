@@ -49,6 +49,12 @@ test("a placeholder directly after a full-width full stop stays whole", async ()
   expect(await translator.translate("你好。{0}请看{1}。", "zh-Hans", "en")).toBe("你好。{0}请看{1}。");
 });
 
+test("a long text without punctuation loses no word or space", async () => {
+  const translation = await translator.translate("the snake eats well and ".repeat(60), "en", "de");
+
+  expect(translation).toBe("die schlange frisst gut und ".repeat(60));
+});
+
 test("a missing model is an error that names it", async () => {
   await expect(translator.translate("the snake", "en", "pl")).rejects.toThrow("en-pl");
 });
