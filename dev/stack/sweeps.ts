@@ -1,8 +1,12 @@
+import { sweepDealDeadlines } from "@hatchport/functions/deals/sweepDeadlines";
 import { sweepStreams } from "@hatchport/functions/live";
 
 import { createDevServerPorts } from "../functions/ports";
 
-const SWEEPS = [{ runSweep: sweepStreams, intervalMs: 5000 }];
+const SWEEPS = [
+  { runSweep: sweepStreams, intervalMs: 5000 },
+  { runSweep: sweepDealDeadlines, intervalMs: 60_000 },
+];
 
 /** The emulator never fires scheduled functions, so this runs their work on timers. */
 export function startSweeps(): () => void {

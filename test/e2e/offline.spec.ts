@@ -20,6 +20,17 @@ async function reconnectBackend(page) {
   await page.context().setOffline(false);
 }
 
+/** Reads from top to bottom, because the list recycles its elements out of document order. */
+function readMessageTexts(page) {
+  return page
+    .getByTestId("message-text")
+    .evaluateAll((elements) =>
+      elements
+        .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+        .map((element) => element.textContent),
+    );
+}
+
 test("acceptance 9: a message sent offline is queued, then delivered once", async ({ createTrader }) => {
   const [sender, reader] = [await createTrader(), await createTrader()];
   await openChat(sender, reader);
@@ -48,12 +59,12 @@ test("ten queued messages stay below the history across a restart, then arrive i
   for (const body of bodies) await sendText(sender.page, body);
   await expect(sender.page.getByLabel("Queued")).toHaveCount(10);
   await sender.page.reload();
-  await expect(sender.page.getByTestId("message-text")).toHaveText(["Hello", ...bodies]);
+  await expect.poll(() => readMessageTexts(sender.page)).toEqual(["Hello", ...bodies]);
   await reconnectBackend(sender.page);
 
   await expect(sender.page.getByLabel("Sent")).toHaveCount(10);
   for (const { page } of [sender, reader])
-    await expect(page.getByTestId("message-text")).toHaveText(["Hello", ...bodies]);
+    await expect.poll(() => readMessageTexts(page)).toEqual(["Hello", ...bodies]);
 });
 
 test("a cold start opens signed in on the stored chats while the network hangs", async ({ createTrader }) => {

@@ -3,6 +3,8 @@ import "./environment";
 import { startBackend } from "@hatchport/dev/stack/backend";
 import { DEV_SERVER_URL, EMULATOR_ENVIRONMENT } from "@hatchport/dev/stack/settings";
 
+import { assertQueriesAreIndexed } from "./indexes";
+
 export function isResponding(url: string) {
   return fetch(url).then(
     () => true,
@@ -10,11 +12,15 @@ export function isResponding(url: string) {
   );
 }
 
-/** Starts the test backend, unless one already runs on the test ports. Returns the function that stops it. */
+/**
+ * Starts the test backend, unless one already runs on the test ports. Returns the function that stops it,
+ * which fails the run if any query of the app or the functions needed an undeclared index.
+ */
 export async function startTestBackend(functionsEntry?: string) {
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   if (await isResponding(`${DEV_SERVER_URL}/health`)) return async () => {};
-  return startBackend({ functionsEntry });
+  const stopBackend = await startBackend({ functionsEntry });
+  return () => assertQueriesAreIndexed().finally(stopBackend);
 }
 
 /** Vitest's global setup. */

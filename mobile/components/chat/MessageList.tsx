@@ -7,7 +7,6 @@ import { View } from "react-native";
 import { PendingPhotos } from "@/components/attachments/PendingPhotos";
 import { EmptyState, LoadableView, Spinner } from "@/components/core";
 import { useChatHistory } from "@/hooks/chat/useChatHistory";
-import { useMarkAsRead } from "@/hooks/chat/useConversations";
 import type { ChatRow } from "@/utils/chatRows";
 
 import { DatePill } from "./DatePill";
@@ -25,11 +24,6 @@ function getRowId(row: ChatRow): string {
 
 function getRowType(row: ChatRow): string {
   return row.type === "message" ? row.message.kind : row.type;
-}
-
-function ReadMarkerWriter({ conversationId }: { conversationId: string }): null {
-  useMarkAsRead(conversationId);
-  return null;
 }
 
 export function MessageList({ conversationId }: { conversationId: string }): ReactElement {
@@ -57,7 +51,6 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
 
   return (
     <View className="flex-1">
-      {history.data && <ReadMarkerWriter conversationId={conversationId} />}
       <LoadableView state={history}>
         {(rows) => (
           <FlashList

@@ -8,6 +8,7 @@ import type { Loadable } from "@/types/loadable";
 import { buildChatRows, type ChatRow } from "@/utils/chatRows";
 
 import { useProfile, useSession } from "../useAppContext";
+import { useMarkAsSeen } from "./useConversations";
 
 export type { TranslationQueue };
 
@@ -25,6 +26,7 @@ export function useChatHistory(conversationId: string): ChatHistory {
   useEffect(() => feed.start(), [feed]);
 
   const { messages, hasOlder, error } = useStore(feed.state);
+  useMarkAsSeen(conversationId, messages?.findLast((message) => message.status === "sent")?.sentAt);
   const unsent = useStore(
     session.outbox.state,
     useShallow((outbox) => outbox.messages.filter((message) => message.conversationId === conversationId)),

@@ -8,11 +8,11 @@ import {
   CONVERSATIONS,
   countUnreadChats,
   listChats,
-  markConversationRead,
   openConversation,
   READ_MARKERS,
   type ChatSummary,
 } from "@/services/chat/conversationService";
+import { recordSeenPosition } from "@/services/chat/readMarkerService";
 import type { Loadable } from "@/types/loadable";
 
 import { useSession } from "../useAppContext";
@@ -58,19 +58,18 @@ export function useOpenChat(navigation: "push" | "replace" = "push"): Mutation<s
   });
 }
 
-/** Marks a conversation as read whenever its screen is focused and the app is in the foreground. */
-export function useMarkAsRead(conversationId: string): void {
+/** Records that messages up to `sentAt` were seen, while the screen is focused and the app is in front. */
+export function useMarkAsSeen(conversationId: string, sentAt: number | undefined): void {
   const session = useSession();
-  const { data: conversation } = useConversation(conversationId);
   useFocusEffect(
     useCallback(() => {
-      function markIfActive(): void {
-        if (conversation && AppState.currentState === "active")
-          void markConversationRead(session, conversation);
+      function recordIfActive(): void {
+        if (sentAt && AppState.currentState === "active")
+          void recordSeenPosition(session, conversationId, sentAt);
       }
-      markIfActive();
-      const subscription = AppState.addEventListener("change", markIfActive);
+      recordIfActive();
+      const subscription = AppState.addEventListener("change", recordIfActive);
       return () => subscription.remove();
-    }, [session, conversation]),
+    }, [session, conversationId, sentAt]),
   );
 }

@@ -1,5 +1,5 @@
 import { getConversationId, getOtherMemberId, type Conversation, type ReadMarker } from "@hatchport/domain";
-import { collection, doc, query, serverTimestamp, setDoc, where } from "firebase/firestore";
+import { collection, query, where } from "firebase/firestore";
 
 import { callFunction } from "../firebase/callFunction";
 import type { Session } from "../session";
@@ -22,9 +22,6 @@ export const READ_MARKERS: MirroredCollection<ReadMarker> = {
   getSortKey: (marker) => marker.updatedAt,
   createQuery: ({ firestore, userId }) => collection(firestore, "users", userId, "readMarkers"),
 };
-
-/** The `updatedAt` of a local read marker that the server has not confirmed. */
-const UNCONFIRMED = 0;
 
 const IS_NOT_BLOCKED = `NOT EXISTS (
   SELECT 1 FROM documents AS block WHERE block.collection = '${BLOCKS.name}'
@@ -70,29 +67,4 @@ export async function openConversation(session: Session, otherUserId: string): P
     await callFunction(session, "openConversation", { otherUserId });
   }
   return conversationId;
-}
-
-function uploadReadMarker({ firestore, userId }: Session, { id, readCount }: ReadMarker): void {
-  const markerRef = doc(firestore, "users", userId, "readMarkers", id);
-  // The rules refuse a count below that of another device, whose marker then arrives through the mirror.
-  setDoc(markerRef, { readCount, updatedAt: serverTimestamp() }).catch(() => {});
-}
-
-/** Marks every counted message as read, on this device at once and on the server when it is reachable. */
-export async function markConversationRead(session: Session, conversation: Conversation): Promise<void> {
-  const readCount = conversation.receivedCounts[session.userId];
-  const stored = await session.store.getDocument(READ_MARKERS, conversation.id);
-  if (readCount <= (stored?.readCount ?? 0)) return;
-  const marker = { id: conversation.id, readCount, updatedAt: UNCONFIRMED };
-  await session.store.putDocuments(READ_MARKERS, [marker]);
-  uploadReadMarker(session, marker);
-}
-
-/** Sends the markers of chats that were read offline before the last restart. */
-export async function uploadUnconfirmedReadMarkers(session: Session): Promise<void> {
-  const markers = await session.store.listDocuments(READ_MARKERS, {
-    where: "sort_key = ?",
-    parameters: [UNCONFIRMED],
-  });
-  for (const marker of markers) uploadReadMarker(session, marker);
 }

@@ -3,7 +3,8 @@ import { expect, test } from "vitest";
 
 import { updateProfile } from "@/services/account/profileService";
 import { blockUser, unblockUser } from "@/services/chat/blockService";
-import { listChats, markConversationRead, openConversation } from "@/services/chat/conversationService";
+import { listChats, openConversation } from "@/services/chat/conversationService";
+import { recordSeenPosition } from "@/services/chat/readMarkerService";
 
 import { createChat, enqueueText, readServerConversation, readServerMessages } from "../../support/chats";
 import { createClient, startClient } from "../../support/clients";
@@ -41,13 +42,23 @@ test("nothing is translated for a recipient who turned auto-translate off", asyn
 test("a chat read offline is marked as read on the user's other device after a restart", async () => {
   const { recipient, conversationId } = await createChatWithMessage();
   await recipient.setOnline(false);
-  await markConversationRead(recipient, await readServerConversation(conversationId));
+  await recordSeenPosition(recipient, conversationId, Date.now());
+  await expect.poll(() => listChats(recipient, "", 10)).toMatchObject([{ unreadCount: 0 }]);
   await recipient.stop();
 
   await startClient(recipient.account, { database: recipient.database });
   const otherDevice = await startClient(recipient.account);
 
   await expect.poll(() => listChats(otherDevice, "", 10)).toMatchObject([{ unreadCount: 0 }]);
+});
+
+test("a message that was seen before the server counted it does not become unread", async () => {
+  const { sender, recipient, conversationId } = await createChat();
+  await recordSeenPosition(recipient, conversationId, Number.MAX_SAFE_INTEGER);
+
+  await enqueueText(sender, conversationId, "Hello");
+
+  await expect.poll(() => listChats(recipient, "", 10)).toMatchObject([{ unreadCount: 0 }]);
 });
 
 test("a blocked trader's chat is hidden until they are unblocked", async () => {
