@@ -1,8 +1,13 @@
 import * as z from "zod";
 
 import { createAmountSchema, formatAmountInput } from "../money";
-import { itemFieldsSchema, MAX_PRIVATE_NOTE_LENGTH, type InventoryItem, type ItemFields } from "./item";
-import { parseAnimalCount } from "./sheets/quantities";
+import {
+  itemFieldsSchema,
+  MAX_ITEM_QUANTITY,
+  MAX_PRIVATE_NOTE_LENGTH,
+  type InventoryItem,
+  type ItemFields,
+} from "./item";
 
 type TypedField =
   "title" | "description" | "animalId" | "hatchDate" | "priceMinor" | "quantity" | "groupSize";
@@ -19,11 +24,14 @@ interface ItemFormContext {
   stored?: Pick<InventoryItem, "status" | "reservedQuantity">;
 }
 
-function createCountSchema(locale: string, minimum: number): z.ZodType<number, string> {
+function createCountSchema(minimum: number): z.ZodType<number, string> {
   return z
     .string()
-    .transform((text) => parseAnimalCount(text, locale))
-    .pipe(z.number("itemCountInvalid").min(minimum, "itemCountInvalid"));
+    .normalize("NFKC")
+    .trim()
+    .regex(/^\d+$/, "itemCountInvalid")
+    .transform(Number)
+    .pipe(z.number().min(minimum, "itemCountInvalid").max(MAX_ITEM_QUANTITY, "itemCountInvalid"));
 }
 
 function allowEmptyText<Output>(schema: z.ZodType<Output, string | undefined>): z.ZodType<Output, string> {
@@ -48,11 +56,11 @@ export function createItemFormSchema({
       animalId: allowEmptyText(animalId),
       hatchDate: allowEmptyText(hatchDate.refine((date = "") => date <= today, "hatchDateInFuture")),
       priceMinor: allowEmptyText(createAmountSchema(currency, locale).default(0)),
-      quantity: createCountSchema(locale, stored?.status === "sold" ? 0 : 1).refine(
+      quantity: createCountSchema(stored?.status === "sold" ? 0 : 1).refine(
         (quantity) => quantity >= (stored?.reservedQuantity ?? 0),
         "quantityBelowReserved",
       ),
-      groupSize: allowEmptyText(createCountSchema(locale, 1).optional()).transform((size) =>
+      groupSize: allowEmptyText(createCountSchema(1).optional()).transform((size) =>
         size === 1 ? undefined : size,
       ),
       privateNote: z.string().trim().max(MAX_PRIVATE_NOTE_LENGTH, "tooLong"),
@@ -81,7 +89,7 @@ export function toItemFormValues(
     currency: item.currency,
     quantity: String(item.quantity ?? 1),
     groupSize: String(item.groupSize ?? ""),
-    
+
     listed: item.listed ?? true,
     privateNote,
   };

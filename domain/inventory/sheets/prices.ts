@@ -4,9 +4,10 @@ import type { ItemPrice } from "../priceChange";
 import { findPriceWord } from "./cellWords";
 import { findHeaderCurrencySymbol, type SheetOrigin } from "./columns";
 
-
-
-export type PriceParser = (text: string, currencyText: string) => ItemPrice | "invalidPrice" | "unknownCurrency";
+export type PriceParser = (
+  text: string,
+  currencyText: string,
+) => ItemPrice | "invalidPrice" | "unknownCurrency";
 
 interface PriceContext {
   header: string;
@@ -40,8 +41,13 @@ export function createPriceParser(texts: string[], context: PriceContext): Price
   function parsePrice(text: string, currencyText: string): ReturnType<PriceParser> {
     const affix = text.normalize("NFKC").replace(/[\d\s.,'’-]/g, "");
     const cellSymbol = affix && getSymbolCurrencies(affix).length > 0 ? affix : undefined;
-    const symbol = currencyText || cellSymbol || headerSymbol;
-    const currency = symbol ? resolveCurrency(symbol, context.currency) : context.currency;
+    const symbols = currencyText
+      ? [currencyText]
+      : [cellSymbol, headerSymbol].flatMap((symbol) => symbol ?? []);
+    const [currency] =
+      symbols.length > 0
+        ? symbols.flatMap((symbol) => resolveCurrency(symbol, context.currency) ?? [])
+        : [context.currency];
     if (!currency) return "unknownCurrency";
     if (findPriceWord(text)) return { priceMinor: 0, currency };
     // An export never groups thousands, so the mark in `1,250` KWD is the decimal mark in every locale.
@@ -49,8 +55,8 @@ export function createPriceParser(texts: string[], context: PriceContext): Price
       context.origin === "hatchport" && getCurrencyDigits(currency) === 3 && /[.,]/.exec(text);
     const locale = exportedMark ? LOCALES_BY_DECIMAL_MARK[exportedMark[0]] : columnLocale;
     const priceMinor = SCIENTIFIC_NOTATION.test(text)
- ? tryParseAmount(String(Number(text.replace(",", "."))), currency, LOCALES_BY_DECIMAL_MARK["."])
- : tryParseAmount(text, currency, locale);
+      ? tryParseAmount(String(Number(text.replace(",", "."))), currency, LOCALES_BY_DECIMAL_MARK["."])
+      : tryParseAmount(text, currency, locale);
     return priceMinor === undefined ? "invalidPrice" : { priceMinor, currency };
   }
 

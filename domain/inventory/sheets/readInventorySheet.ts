@@ -54,13 +54,13 @@ const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal|razem
 
 function checkRowShape(row: RowCells, columnCount: number): void {
   const { cells } = row.source;
-  const filledCells = cells.filter(isFilled);
+  const [firstCell, ...otherCells] = cells.filter(isFilled);
   const undecodableCell = row.cells.find(({ value }) => value.includes(REPLACEMENT_CHARACTER));
   if (undecodableCell) row.reportProblem("undecodableText", { header: undecodableCell.header });
   if (cells.slice(columnCount).some(isFilled)) row.reportProblem("extraCells");
-  if ((filledCells.length === 1 && columnCount > 2) || TOTAL_LABEL.test(filledCells[0].trim())) {
-    row.reportProblem("notAnItem", { value: filledCells[0] });
-  }
+  const isHeading = otherCells.length === 0 && columnCount > 2;
+  const isTotal = TOTAL_LABEL.test(firstCell.trim()) && !otherCells.some((cell) => /[a-z]{4}/i.test(cell));
+  if (isHeading || isTotal) row.reportProblem("notAnItem", { value: firstCell });
 }
 
 function buildItem(values: Partial<ItemFields>, { currency, defaultSpecies = "" }: SheetOptions): SheetItem {
