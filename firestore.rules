@@ -285,6 +285,10 @@ service cloud.firestore {
         allow read: if isSignedIn();
       }
 
+      match /room/captions {
+        allow get: if isSignedIn();
+      }
+
       match /presence/{userId} {
         allow read: if isSignedIn();
         allow delete: if isUser(userId);

@@ -25,6 +25,11 @@ export interface Caption extends StreamText {
   offsetMs: number;
 }
 
+/** The document `streams/{id}/room/captions`, written only by the server while the stream is live. */
+export interface CaptionFeed {
+  latestBySpeaker: Record<string, Caption>;
+}
+
 /** The document `streams/{id}/chat/{lineId}`. */
 export interface ChatLine extends StreamText {
   authorId: string;

@@ -1,4 +1,4 @@
-import { assertStreamHost, assertStreamLive, type Stream } from "@hatchport/domain";
+import { assertStreamHost, assertStreamLive, MAX_REPLAY_DURATION_MS, type Stream } from "@hatchport/domain";
 import type { Transaction } from "firebase-admin/firestore";
 
 import { getDatabase } from "../common/firestore";
@@ -7,9 +7,10 @@ import { startReplay } from "../replays";
 import { getAudienceChanges } from "./audience";
 import { getLeasesRef, isLeaseExpired, renewLease } from "./hostLease";
 import { getStreamRef, readStream } from "./references";
+import { storeWatchedLanguages } from "./translationAudience";
 import { writeStreamChanges, type StreamUpdater } from "./updateLiveStream";
 
-const ROOM_COLLECTIONS = ["presence", "requests", "chat", "chatThrottles"];
+const ROOM_COLLECTIONS = ["presence", "requests", "chat", "chatThrottles", "room"];
 
 /** The lease is deleted last, so the sweep repeats these steps if one of them fails. */
 async function cleanUpEndedStream(ports: ServerPorts, streamId: string): Promise<void> {
@@ -20,7 +21,7 @@ async function cleanUpEndedStream(ports: ServerPorts, streamId: string): Promise
   await getLeasesRef().doc(streamId).delete();
 }
 
-/** Runs an `updater` that may end the stream. */
+/** Runs an `updater` that may end the stream, and then the work that needs no transaction. */
 async function updateLifecycle(ports: ServerPorts, streamId: string, updater: StreamUpdater): Promise<void> {
   const state = await getDatabase().runTransaction(async (transaction) => {
     const stream = await readStream(transaction, streamId);
@@ -29,6 +30,7 @@ async function updateLifecycle(ports: ServerPorts, streamId: string, updater: St
     return changes.state ?? stream.state;
   });
   if (state === "ended") await cleanUpEndedStream(ports, streamId);
+  else await storeWatchedLanguages(streamId, Date.now());
 }
 
 function getEndChanges(stream: Stream, now: number): Partial<Stream> {
@@ -43,7 +45,8 @@ async function getTimeoutChanges(
   now: number,
 ): Promise<Partial<Stream>> {
   const isHostPresent = stream.state === "live" && !(await isLeaseExpired(transaction, stream.id, now));
-  return isHostPresent ? getAudienceChanges(stream, now) : getEndChanges(stream, now);
+  const isOverlong = now - (stream.startedAt ?? now) >= MAX_REPLAY_DURATION_MS;
+  return isHostPresent && !isOverlong ? getAudienceChanges(stream, now) : getEndChanges(stream, now);
 }
 
 export function endStream(ports: ServerPorts, callerId: string, streamId: string): Promise<void> {
@@ -53,7 +56,7 @@ export function endStream(ports: ServerPorts, callerId: string, streamId: string
   });
 }
 
-/** Ends the stream if its host is gone at `now`. Otherwise it updates the seats and the viewer count. */
+/** Ends the stream if its host is gone or its replay is full at `now`. Otherwise it updates the seats and the viewer count. */
 export function applyStreamTimeouts(ports: ServerPorts, streamId: string, now: number): Promise<void> {
   return updateLifecycle(ports, streamId, (stream, transaction) =>
     getTimeoutChanges(stream, transaction, now),

@@ -1,23 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import {
-  AppError,
-  type Caption,
-  type ChatLine,
-  type Language,
-  type Stream,
-  type StreamText,
-} from "@hatchport/domain";
-import { GrpcStatus, type DocumentReference } from "firebase-admin/firestore";
+import type { Caption, ChatLine, Stream, StreamText } from "@hatchport/domain";
+import { FieldPath, GrpcStatus, type DocumentReference } from "firebase-admin/firestore";
 
-import { decodeSnapshot, getDatabase } from "../common/firestore";
-import { enforceRateLimit, type RateLimit } from "../common/rateLimit";
+import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
 import { translateText, type Translator } from "../translation";
-import { listWatchedLanguages } from "./audience";
 import { getStreamRef } from "./references";
-
-/** Captions and chat lines of one author. Past the limit they are shown untranslated. */
-export const STREAM_TRANSLATION_LIMIT: RateLimit = { name: "streamTranslation", maxPerHour: 3000 };
+import { countTranslation, getTranslationAudienceRef, type TranslationAudience } from "./translationAudience";
 
 /** How long viewers wait for a caption's translation before they get the original. */
 const CAPTION_DELAY_MS = 1500;
@@ -27,7 +16,7 @@ type TranslationFields = Partial<Pick<StreamText, "lang" | "translations" | "tra
 interface TranslationJob<Text extends StreamText> {
   stream: Stream;
   streamText: Text;
-  targetLanguages: Language[];
+  audience: TranslationAudience;
 }
 
 /** Returns undefined for a text that is deleted or already translated, since a trigger can run twice. */
@@ -35,31 +24,27 @@ async function readTranslationJob<Text extends StreamText>(
   streamId: string,
   textRef: DocumentReference,
 ): Promise<TranslationJob<Text> | undefined> {
-  const [[streamSnapshot, textSnapshot], targetLanguages] = await Promise.all([
-    getDatabase().getAll(getStreamRef(streamId), textRef),
-    listWatchedLanguages(streamId, Date.now()),
-  ]);
+  const [streamSnapshot, textSnapshot, audienceSnapshot] = await getDatabase().getAll(
+    getStreamRef(streamId),
+    textRef,
+    getTranslationAudienceRef(streamId),
+  );
   const stream = decodeSnapshot<Stream>(streamSnapshot);
   const streamText = decodeSnapshot<Text>(textSnapshot);
   if (!stream || !streamText || streamText.translationFailed !== undefined) return undefined;
-  return { stream, streamText, targetLanguages };
+  return { stream, streamText, audience: audienceSnapshot.data() ?? {} };
 }
 
 async function runTranslationJob(
   translator: Translator,
   authorId: string,
-  { stream, streamText, targetLanguages }: TranslationJob<StreamText>,
+  { stream, streamText, audience }: TranslationJob<StreamText>,
 ): Promise<TranslationFields> {
-  try {
-    await enforceRateLimit(authorId, STREAM_TRANSLATION_LIMIT);
-  } catch (error) {
-    if (error instanceof AppError) return { translationFailed: true };
-    throw error;
-  }
+  if (audience.rateLimitedUserIds?.includes(authorId)) return { translationFailed: true };
   const { sourceLang, translations, translationFailed } = await translateText(translator, {
     text: streamText.text,
     senderLanguage: streamText.lang,
-    targetLanguages,
+    targetLanguages: audience.languages ?? [],
     listingMorphs: stream.pinnedItem?.morph ? [stream.pinnedItem.morph] : [],
   });
   return { lang: sourceLang, translations, translationFailed };
@@ -74,7 +59,17 @@ async function updateIfExists(textRef: DocumentReference, fields: object): Promi
   }
 }
 
-/** Stores a caption's offset, which makes it visible, together with its translations: one read a viewer. */
+/** Replaces the speaker's entry in the `CaptionFeed`, the one document to which viewers listen for captions. */
+async function broadcastCaption(stream: Stream, caption: Caption): Promise<void> {
+  if (stream.state !== "live") return;
+  const feedRef = getStreamRef(stream.id).collection("room").doc("captions");
+  await feedRef.set(
+    { latestBySpeaker: { [caption.speakerId]: encodeDocument(caption) } },
+    { mergeFields: [new FieldPath("latestBySpeaker", caption.speakerId)] },
+  );
+}
+
+/** Broadcasts a caption with its translations, which costs each viewer one read, and then stores them. */
 export async function processCaption(
   translator: Translator,
   streamId: string,
@@ -84,12 +79,15 @@ export async function processCaption(
   const job = await readTranslationJob<Caption>(streamId, captionRef);
   if (!job) return;
 
-  const { speakerId, at, durationMs } = job.streamText;
-  const offsetMs = Math.max(0, at - durationMs - (job.stream.startedAt ?? at));
-  const translation = runTranslationJob(translator, speakerId, job);
+  const { stream, streamText: caption } = job;
+  const offsetMs = Math.max(0, caption.at - caption.durationMs - (stream.startedAt ?? caption.at));
+  const translation = runTranslationJob(translator, caption.speakerId, job);
   const isSlow = await Promise.race([translation.then(() => false), sleep(CAPTION_DELAY_MS, true)]);
-  if (isSlow) await updateIfExists(captionRef, { offsetMs });
-  await updateIfExists(captionRef, { offsetMs, ...(await translation) });
+  if (isSlow) await broadcastCaption(stream, { ...caption, offsetMs });
+
+  const fields = { offsetMs, ...(await translation) };
+  await broadcastCaption(stream, { ...caption, ...fields });
+  await Promise.all([updateIfExists(captionRef, fields), countTranslation(streamId, caption.speakerId)]);
 }
 
 export async function processChatLine(
@@ -99,5 +97,8 @@ export async function processChatLine(
 ): Promise<void> {
   const lineRef = getStreamRef(streamId).collection("chat").doc(lineId);
   const job = await readTranslationJob<ChatLine>(streamId, lineRef);
-  if (job) await updateIfExists(lineRef, await runTranslationJob(translator, job.streamText.authorId, job));
+  if (!job) return;
+  const { authorId } = job.streamText;
+  await updateIfExists(lineRef, await runTranslationJob(translator, authorId, job));
+  await countTranslation(streamId, authorId);
 }

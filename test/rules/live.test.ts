@@ -36,7 +36,7 @@ const CLOSED_STATES: [string, () => Promise<void>][] = [
 beforeEach(() => seedDocuments({ "streams/s": STREAM, "users/viewer": VIEWER, "users/host": VIEWER }));
 
 describe("streams", () => {
-  test.each(["", "/history/a", "/captions/a", "/chat/a", "/requests/a", "/presence/a"])(
+  test.each(["", "/history/a", "/room/captions", "/captions/a", "/chat/a", "/requests/a", "/presence/a"])(
     "streams/s%s is readable only when signed in",
     async (suffix) => {
       await assertSucceeds(getDoc(getRefAs("viewer", `streams/s${suffix}`)));
@@ -44,7 +44,7 @@ describe("streams", () => {
     },
   );
 
-  test.each(["host", "guest", "viewer"])("the %s cannot write roles, state or history", async (userId) => {
+  test.each(["host", "guest", "viewer"])("the %s cannot write what belongs to the server", async (userId) => {
     const streamRef = getRefAs(userId, "streams/s");
     await assertFails(updateDoc(streamRef, { stageUserIds: ["host", "viewer"] }));
     await assertFails(updateDoc(streamRef, { hostId: "viewer" }));
@@ -52,6 +52,7 @@ describe("streams", () => {
     await assertFails(deleteDoc(streamRef));
     await assertFails(setDoc(getRefAs(userId, "streams/new"), { ...STREAM, hostId: userId }));
     await assertFails(setDoc(getRefAs(userId, "streams/s/history/a"), { offsetMs: 0 }));
+    await assertFails(setDoc(getRefAs(userId, "streams/s/room/captions"), { latestBySpeaker: {} }));
   });
 
   test("the host cannot renew the lease directly", async () => {

@@ -15,16 +15,21 @@ export function useVisibleCaptions(streamId: string): Caption[] {
 
   useEffect(() => {
     const hideTimes = new Map<string, number>();
+    let current: Caption[] = [];
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function showCaptions(captions: Caption[]): void {
+    function showCaptions(received: Caption[]): void {
       const now = Date.now();
       const getHideTime = ({ id }: Caption): number => hideTimes.get(id) ?? now + CAPTION_DISPLAY_MS;
-      captions.forEach((caption) => hideTimes.set(caption.id, getHideTime(caption)));
-      const current = captions.filter((caption) => getHideTime(caption) > now).slice(-MAX_VISIBLE_CAPTIONS);
+      received.forEach((caption) => hideTimes.set(caption.id, getHideTime(caption)));
+      const captionsById = new Map([...current, ...received].map((caption) => [caption.id, caption]));
+      current = [...captionsById.values()]
+        .filter((caption) => getHideTime(caption) > now)
+        .sort((first, second) => first.at - second.at)
+        .slice(-MAX_VISIBLE_CAPTIONS);
       setVisibleCaptions(current);
       clearTimeout(timer);
-      if (current.length > 0) timer = setTimeout(() => showCaptions(current), getHideTime(current[0]) - now);
+      if (current.length > 0) timer = setTimeout(() => showCaptions([]), getHideTime(current[0]) - now);
     }
 
     const unsubscribe = listenToNewCaptions(session, streamId, showCaptions);

@@ -1,14 +1,11 @@
-import { MAX_CAPTION_DURATION_MS, type Caption, type Language } from "@hatchport/domain";
-import { doc, limit, orderBy, query, serverTimestamp, setDoc } from "firebase/firestore";
+import { MAX_CAPTION_DURATION_MS, type Caption, type CaptionFeed, type Language } from "@hatchport/domain";
+import { doc, serverTimestamp, setDoc } from "firebase/firestore";
 
 import { confirmWrite } from "../firebase/confirmWrite";
 import type { Session } from "../session";
-import { listenToQuery, type Unsubscribe } from "../sync/listen";
+import { listenToDocument, type Unsubscribe } from "../sync/listen";
 import { getStreamCollection } from "./streamService";
 import type { SpeechSegment } from "./transcriptSegmenter";
-
-/** Captions of four speakers overlap, so the newest to arrive need not have the highest offset. */
-const RECENT_CAPTION_COUNT = 8;
 
 export function sendCaption(
   session: Session,
@@ -30,22 +27,18 @@ export function sendCaption(
   );
 }
 
-/** Reports the recent captions that were spoken after the listener started, oldest first. */
+/** Reports each speaker's latest caption, except those spoken before the listener started. */
 export function listenToNewCaptions(
   session: Session,
   streamId: string,
   onCaptions: (captions: Caption[]) => void,
 ): Unsubscribe {
-  const captionsRef = getStreamCollection(session, streamId, "captions");
   let initialIds: string[] | undefined;
-  return listenToQuery<Caption>(
-    query(captionsRef, orderBy("offsetMs", "desc"), limit(RECENT_CAPTION_COUNT)),
-    {
-      next(captions) {
-        const oldIds = (initialIds ??= captions.map(({ id }) => id));
-        const newCaptions = captions.filter(({ id }) => !oldIds.includes(id));
-        onCaptions(newCaptions.sort((first, second) => first.at - second.at));
-      },
+  return listenToDocument<CaptionFeed>(doc(getStreamCollection(session, streamId, "room"), "captions"), {
+    next(feed) {
+      const captions = Object.values(feed?.latestBySpeaker ?? {});
+      const oldIds = (initialIds ??= captions.map(({ id }) => id));
+      onCaptions(captions.filter(({ id }) => !oldIds.includes(id)));
     },
-  );
+  });
 }

@@ -3,12 +3,14 @@ import { randomUUID } from "node:crypto";
 import { FAILURE_TRIGGER } from "@hatchport/dev/translation/phrasebook";
 import type { Caption, ChatLine } from "@hatchport/domain";
 import { encodeDocument } from "@hatchport/functions/common/firestore";
+import { enforceRateLimit } from "@hatchport/functions/common/rateLimit";
 import { getStreamRef } from "@hatchport/functions/live/references";
 import { processCaption } from "@hatchport/functions/live/translateStreamText";
+import { STREAM_TRANSLATION_LIMIT } from "@hatchport/functions/live/translationAudience";
 import type { Translator } from "@hatchport/functions/translation";
-import { beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 
-import { sendCaption } from "@/services/live/captionService";
+import { listenToNewCaptions, sendCaption } from "@/services/live/captionService";
 import { sendChatLine } from "@/services/live/streamChatService";
 import { sendStreamCommand } from "@/services/live/streamService";
 
@@ -29,9 +31,11 @@ beforeEach(async () => {
   host = await createClient();
   streamId = await startStream(host);
   await enterRoom(viewer, streamId);
+  await sendHeartbeat();
   return host.stop;
 });
 
+const sendHeartbeat = () => sendStreamCommand(host, streamId, { type: "heartbeat" });
 const readCaptions = () => readStreamCollection<Caption>(streamId, "captions");
 const readChatLines = () => readStreamCollection<ChatLine>(streamId, "chat");
 
@@ -44,6 +48,19 @@ async function storeCaption(text: string) {
     .doc(captionId)
     .set(encodeDocument({ ...caption, at: Date.now() }));
   return captionId;
+}
+
+/** Returns a list that grows with each caption that reaches the viewer from now on. */
+async function watchCaptions() {
+  const received: Caption[] = [];
+  await new Promise<void>((resolve) => {
+    const unsubscribe = listenToNewCaptions(viewer, streamId, (captions) => {
+      received.push(...captions);
+      resolve();
+    });
+    onTestFinished(unsubscribe);
+  });
+  return received;
 }
 
 function createUppercaseTranslator() {
@@ -69,6 +86,7 @@ describe("a caption", () => {
     await enterRoom({ account: await createAccount({ language: "de" }) }, streamId);
     await enterRoom({ account: await createAccount({ language: "ja" }) }, streamId);
     await enterRoom({ account: await createAccount({ language: "pl" }) }, streamId, Date.now() - 46_000);
+    await sendHeartbeat();
     const translator = createUppercaseTranslator();
     const captionId = await storeCaption("She eats every week");
 
@@ -93,6 +111,7 @@ describe("a caption", () => {
   });
 
   test("is shown in the original while a slow translation runs", async () => {
+    const received = await watchCaptions();
     let finishTranslation: (text: string) => void;
     const translation = new Promise<string>((resolve) => (finishTranslation = resolve));
     const processing = processCaption(
@@ -101,11 +120,26 @@ describe("a caption", () => {
       await storeCaption("Is she eating?"),
     );
 
-    await expect.poll(async () => (await readCaptions())[0].offsetMs).toBeGreaterThanOrEqual(0);
+    await expect.poll(() => received).toHaveLength(1);
     finishTranslation!("Frisst sie?");
     await processing;
 
-    expect((await readCaptions())[0].translations).toEqual({ de: "Frisst sie?" });
+    await expect
+      .poll(() => received.map(({ translations }) => translations))
+      .toEqual([{}, { de: "Frisst sie?" }]);
+  });
+
+  test("is not shown to a viewer who joins after it", async () => {
+    await processCaption(createUppercaseTranslator(), streamId, await storeCaption("Before joining"));
+    expect(await watchCaptions()).toEqual([]);
+  });
+
+  test("is not translated once its speaker has exceeded the rate limit", async () => {
+    await enforceRateLimit(host.userId, STREAM_TRANSLATION_LIMIT, STREAM_TRANSLATION_LIMIT.maxPerHour);
+    for (const text of ["She eats every week", "She sheds every month"]) {
+      await processCaption(createUppercaseTranslator(), streamId, await storeCaption(text));
+    }
+    expect(await readCaptions()).toMatchObject([{ translationFailed: false }, { translationFailed: true }]);
   });
 });
 
