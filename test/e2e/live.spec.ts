@@ -1,54 +1,13 @@
-import type { TraderAccount } from "@hatchport/dev/seed/traders";
 import type { Locator, Page } from "@playwright/test";
 
-import { startHostHeartbeat } from "@/services/live/presenceService";
 import { sendChatLine } from "@/services/live/streamChatService";
-import { sendStreamCommand } from "@/services/live/streamService";
 
-import { createClient, startClient, stopAllClients, type Client } from "../support/clients";
+import { createClient, startClient } from "../support/clients";
 import { buildLine, createDeal } from "../support/deals";
 import { createItem } from "../support/items";
-import { readStream, seatGuest, startStream } from "../support/streams";
-import { test as baseTest, expect, type Trader } from "./fixtures";
-
-interface LiveFixtures {
-  /** A trader with a fake camera, and without the browser's speech recognition, which uses a remote service. */
-  createSpeaker(overrides?: Partial<TraderAccount>): Promise<Trader>;
-  /** Starts a stream with `guestCount` guests who send no media, and keeps it live until the test ends. */
-  hostStream(host: Client, guestCount?: number): Promise<string>;
-}
-
-const test = baseTest.extend<LiveFixtures>({
-  async createSpeaker({ createTrader }, provideFixture) {
-    await provideFixture(async (overrides) => {
-      const trader = await createTrader(overrides, { permissions: ["camera", "microphone"] });
-      const removeSpeechRecognition =
-        "delete window.SpeechRecognition; delete window.webkitSpeechRecognition;";
-      await trader.page.addInitScript(removeSpeechRecognition);
-      await trader.page.evaluate(removeSpeechRecognition);
-      return trader;
-    });
-  },
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  async hostStream({}, provideFixture) {
-    const stopFunctions: (() => void)[] = [];
-    await provideFixture(async (host, guestCount = 0) => {
-      const streamId = await startStream(host);
-      stopFunctions.push(startHostHeartbeat(host, streamId));
-      for (let index = 0; index < guestCount; index++) await seatGuest(host, await createClient(), streamId);
-      return streamId;
-    });
-    stopFunctions.forEach((stop) => stop());
-    await stopAllClients();
-  },
-});
-
-async function openRoom(streamId: string, ...traders: Trader[]) {
-  for (const { page } of traders) {
-    await page.goto(`/stream/${streamId}`);
-    await page.getByTestId("stage-tile").first().waitFor();
-  }
-}
+import { readStream } from "../support/streams";
+import { expect } from "./fixtures";
+import { openRoom, test } from "./liveFixtures";
 
 function clickButton(scope: Page | Locator, name: string) {
   return scope.getByRole("button", { name, exact: true }).click();

@@ -1,0 +1,46 @@
+import type { TraderAccount } from "@hatchport/dev/seed/traders";
+
+import { startHostHeartbeat } from "@/services/live/presenceService";
+
+import { createClient, stopAllClients, type Client } from "../support/clients";
+import { seatGuest, startStream } from "../support/streams";
+import { test as baseTest, type Trader } from "./fixtures";
+
+interface LiveFixtures {
+  /** A trader with a fake camera, and without the browser's speech recognition, which uses a remote service. */
+  createSpeaker(overrides?: Partial<TraderAccount>): Promise<Trader>;
+  /** Starts a stream with `guestCount` guests who send no media, and keeps it live until the test ends. */
+  hostStream(host: Client, guestCount?: number): Promise<string>;
+}
+
+export const test = baseTest.extend<LiveFixtures>({
+  async createSpeaker({ createTrader }, provideFixture) {
+    await provideFixture(async (overrides) => {
+      const trader = await createTrader(overrides, { permissions: ["camera", "microphone"] });
+      const removeSpeechRecognition =
+        "delete window.SpeechRecognition; delete window.webkitSpeechRecognition;";
+      await trader.page.addInitScript(removeSpeechRecognition);
+      await trader.page.evaluate(removeSpeechRecognition);
+      return trader;
+    });
+  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  async hostStream({}, provideFixture) {
+    const stopFunctions: (() => void)[] = [];
+    await provideFixture(async (host, guestCount = 0) => {
+      const streamId = await startStream(host);
+      stopFunctions.push(startHostHeartbeat(host, streamId));
+      for (let index = 0; index < guestCount; index++) await seatGuest(host, await createClient(), streamId);
+      return streamId;
+    });
+    stopFunctions.forEach((stop) => stop());
+    await stopAllClients();
+  },
+});
+
+export async function openRoom(streamId: string, ...traders: Trader[]) {
+  for (const { page } of traders) {
+    await page.goto(`/stream/${streamId}`);
+    await page.getByTestId("stage-tile").first().waitFor();
+  }
+}
