@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { IconButton, Spinner } from "@/components/core";
 import { ItemPickerSheet } from "@/components/inventory/ItemPickerSheet";
+import { OfferSheet } from "@/components/offers/OfferSheet";
 import { useOfferSubject } from "@/hooks/attachments/useChatOffer";
 import { useSendPhotos } from "@/hooks/attachments/useSendPhotos";
 import { useSendMessage } from "@/hooks/chat/useOutbox";
@@ -67,6 +68,13 @@ export function AttachButton({ conversationId }: { conversationId: string }): Re
         <MarketplaceLinkSheet
           onSubmit={(url) => sendListing({ source: "marketplace", url, title: "" })}
           onClose={closeSheet}
+        />
+      )}
+      {offerSubject && (
+        <OfferSheet
+          {...offerSubject}
+          otherUserId={getOtherMemberId(conversationId, userId)}
+          onClose={() => setOfferSubject(undefined)}
         />
       )}
     </>
