@@ -23,7 +23,7 @@ export function CounterpartLabel({ counterpart, ownRole }: CounterpartLabelProps
         </Text>
         {ownRole && (
           <Text variant="caption" color="muted">
-            {t(ownRole === "seller" ? "deals.roles.buyer" : "deals.roles.seller")}
+            {t(ownRole === "seller" ? "dealRoles.buyer" : "dealRoles.seller")}
           </Text>
         )}
       </View>

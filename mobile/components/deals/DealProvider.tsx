@@ -17,8 +17,8 @@ export function DealProvider({ deal, children }: { deal: Deal; children: ReactNo
   const [openedAction, setOpenedAction] = useState<OpenedAction>();
   const ActionSheet = openedAction && ACTION_SHEETS[openedAction.action];
 
-  function startAction(action: DealAction, target?: DealActionTarget): void {
-    if (isDirectAction(action)) void runAction(action);
+  function startAction(action: DealAction, target: DealActionTarget = {}): void {
+    if (isDirectAction(action)) void runAction(action, target);
     else setOpenedAction({ action, deal, ...target });
   }
 

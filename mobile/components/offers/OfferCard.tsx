@@ -53,7 +53,7 @@ function OfferCardContent({ offerId }: { offerId: string }): ReactElement {
         title={t(previousOffer?.state === "countered" ? "dealEvents.offerCountered" : "offers.offer")}
         isActive={offer.state === "open" || offer.state === "accepted"}
       >
-        <StatusPill label={t(`offers.state.${offer.state}`)} tone={STATE_TONES[offer.state]} />
+        <StatusPill label={t(`offerStates.${offer.state}`)} tone={STATE_TONES[offer.state]} />
       </TitleBand>
       <View className="gap-3 p-3.5">
         <OfferTermsView terms={offer} previousTerms={previousOffer} isCurrent={isCurrent} />

@@ -50,10 +50,10 @@ function useChanges({ previous, next, currency, translation }: OfferChangesProps
 
   return [
     diff.totalChangeMinor !== 0 &&
-      describeTerm(t("offers.total"), ({ lines }) => formatMoney(getLinesTotal(lines), currency)),
-    diff.hasDepositChanged && describeTerm(t("offers.deposit.title"), formatDeposit),
+      describeTerm(t("dealFields.total"), ({ lines }) => formatMoney(getLinesTotal(lines), currency)),
+    diff.hasDepositChanged && describeTerm(t("dealFields.deposit"), formatDeposit),
     diff.hasShippingTermsChanged &&
-      describeTerm(t("offers.shippingTerms"), ({ shippingTerms }) => translation.getText(shippingTerms)),
+      describeTerm(t("dealFields.shippingTerms"), ({ shippingTerms }) => translation.getText(shippingTerms)),
     ...diff.removedLines.map((line) => describeLine(line.description, { previous: line })),
     ...diff.addedLines.map((line) => describeLine(line.description, { next: line })),
     ...diff.changedLines.map((lines) => describeLine(lines.next.description, lines)),

@@ -75,17 +75,17 @@ export function OfferTermsView({ terms, previousTerms, isCurrent }: OfferTermsVi
           {deposit && (
             <>
               <DetailRow
-                label={t("offers.deposit.title")}
+                label={t("dealFields.deposit")}
                 value={formatMoney(deposit.amountMinor, deal.currency)}
               />
               <DetailRow
-                label={t("offers.deposit.balanceDueOn")}
+                label={t("dealFields.balanceDueOn")}
                 value={formatCalendarDate(deposit.balanceDueOn, language)}
               />
             </>
           )}
-          <LabeledText label={t("offers.shippingTerms")} text={translation.getText(shippingTerms)} />
-          <LabeledText label={t("offers.note")} text={translation.getText(note)} />
+          <LabeledText label={t("dealFields.shippingTerms")} text={translation.getText(shippingTerms)} />
+          <LabeledText label={t("dealFields.note")} text={translation.getText(note)} />
         </DetailPanel>
       )}
       <DealTranslationToggle translation={translation} />

@@ -11,7 +11,7 @@ export function TotalRow({ totalMinor, currency }: { totalMinor: number; currenc
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text variant="strong" color="secondary">
-        {t("offers.total")}
+        {t("dealFields.total")}
       </Text>
       <Text testID="total" variant="title">
         {formatMoney(totalMinor, currency)}

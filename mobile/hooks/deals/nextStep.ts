@@ -19,7 +19,7 @@ export function getNextStepKey(deal: Deal): ParseKeys | undefined {
     case "shipped":
       return deal.problem ? "dealEvents.problemReported" : "deals.nextStep.confirmDelivery";
     case "cancelled":
-      if (deal.refund?.state === "due") return "deals.nextStep.refund";
+      if (deal.refund?.state === "due") return "refundStates.due";
       return deal.refund?.state === "sent" ? "dealEvents.refundSent" : undefined;
     case "completed":
       return undefined;

@@ -1,4 +1,4 @@
-import type { Deal, DealAction, DealText, Paper, PaperKind } from "@hatchport/domain";
+import type { Deal, DealAction, DealText, Paper } from "@hatchport/domain";
 import { createContext, useContext } from "react";
 
 /** The proof or paper that an action is about. */
@@ -6,7 +6,6 @@ export interface DealActionTarget {
   /** Defaults to the oldest unanswered proof. */
   proofId?: string;
   paper?: Paper;
-  paperKind?: PaperKind;
 }
 
 export interface DealContextValue {

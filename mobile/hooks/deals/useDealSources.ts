@@ -18,6 +18,10 @@ export function useProofs(dealId: string): Loadable<PaymentProof[]> {
   return useLiveSource(getProofsSource(dealId));
 }
 
+export function useProof(dealId: string, proofId: string): PaymentProof | undefined {
+  return useProofs(dealId).data?.find(({ id }) => id === proofId);
+}
+
 export function useDealEvents(dealId: string): Loadable<DealEvent[]> {
   return useLiveSource(getEventsSource(dealId));
 }

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { useMoneyFormat } from "../useMoneyFormat";
 import { requestConfirmation } from "../useOverlays";
 import { useDealCommand } from "./useDealCommand";
+import type { DealActionTarget } from "./useDealContext";
 
 /** The actions that need no input. Each command names the offer or request that is on screen. */
 const COMMAND_BUILDERS = {
   acceptOffer: (deal) => ({ type: "acceptOffer", offerId: deal.currentOfferId }),
   rejectOffer: (deal) => ({ type: "rejectOffer", offerId: deal.currentOfferId }),
   withdrawOffer: (deal) => ({ type: "withdrawOffer", offerId: deal.currentOfferId }),
+  removePaper: (_deal, { paper }) => ({ type: "removePaper", paperId: paper!.id, revision: paper!.revision }),
   confirmShipDate: (deal) => ({ type: "confirmShipDate", proposalId: deal.shipDate!.id }),
   liftWeatherHold: () => ({ type: "liftWeatherHold" }),
   confirmDelivery: () => ({ type: "confirmDelivery" }),
@@ -21,7 +23,7 @@ const COMMAND_BUILDERS = {
   confirmRefund: () => ({ type: "confirmRefund" }),
   archiveDeal: () => ({ type: "archiveDeal" }),
   unarchiveDeal: () => ({ type: "unarchiveDeal" }),
-} satisfies { [Action in DealAction]?: (deal: Deal) => DealCommandBody<Action> };
+} satisfies { [Action in DealAction]?: (deal: Deal, target: DealActionTarget) => DealCommandBody<Action> };
 
 export type DirectAction = keyof typeof COMMAND_BUILDERS;
 
@@ -30,6 +32,7 @@ const CONFIRMATIONS = {
   acceptOffer: { isDestructive: false },
   rejectOffer: { isDestructive: true },
   withdrawOffer: { isDestructive: true },
+  removePaper: { isDestructive: true },
   confirmDelivery: { isDestructive: false },
   completeDeal: { isDestructive: false },
   confirmCancel: { isDestructive: true },
@@ -46,7 +49,7 @@ function needsConfirmation(action: DirectAction): action is keyof typeof CONFIRM
 
 interface DirectActions {
   pendingAction: DirectAction | undefined;
-  runAction(action: DirectAction): Promise<void>;
+  runAction(action: DirectAction, target: DealActionTarget): Promise<void>;
 }
 
 export function useDirectActions(deal: Deal): DirectActions {
@@ -69,9 +72,9 @@ export function useDirectActions(deal: Deal): DirectActions {
 
   return {
     pendingAction: command.isPending ? (command.variables.type as DirectAction) : undefined,
-    async runAction(action) {
+    async runAction(action, target) {
       if (needsConfirmation(action) && !(await confirmAction(action))) return;
-      command.mutate({ ...COMMAND_BUILDERS[action](deal), dealId: deal.id });
+      command.mutate({ ...COMMAND_BUILDERS[action](deal, target), dealId: deal.id });
     },
   };
 }

@@ -1,5 +1,4 @@
 import {
-  calendarDateSchema,
   createAmountSchema,
   currencySchema,
   dealLineSchema,
@@ -8,6 +7,8 @@ import {
   type OfferTerms,
 } from "@hatchport/domain";
 import * as z from "zod";
+
+import { upcomingDateSchema } from "../deals/dealFormSchemas";
 
 /** Numbers are held as typed. Fields keep the names of `DealLine`, so that its issues reach their inputs. */
 export interface OfferLineValues {
@@ -59,7 +60,7 @@ export function createOfferFormSchema(
   const depositSchema = z
     .object({ isEnabled: z.boolean(), amountMinor: z.string(), balanceDueOn: z.string() })
     .transform(({ isEnabled, ...deposit }) => (isEnabled ? deposit : undefined))
-    .pipe(z.object({ amountMinor: amountSchema, balanceDueOn: calendarDateSchema }).optional());
+    .pipe(z.object({ amountMinor: amountSchema, balanceDueOn: upcomingDateSchema }).optional());
   const roleSchema = z.enum(["seller", "buyer"], "required");
   return z.object({
     role: roleSchema.optional().pipe(roleSchema),

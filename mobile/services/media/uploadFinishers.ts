@@ -1,9 +1,11 @@
+import { sendDealCommand } from "../deals/dealCommands";
 import type { Session } from "../session";
 import { sendUploadedPhoto } from "./photoMessage";
 
 /** What each kind of upload job does once its files are stored. A finisher can run more than once. */
 export const UPLOAD_FINISHERS = {
   chatPhoto: sendUploadedPhoto,
+  dealCommand: sendDealCommand,
 } satisfies Record<string, (session: Session, payload: never) => Promise<unknown>>;
 
 type Finishers = typeof UPLOAD_FINISHERS;

@@ -28,8 +28,8 @@ const FOOTER_ACTIONS: DealAction[] = [
   "withdrawProblem",
 ];
 
-/** These start from the row of their paper. */
-const PAPER_ROW_ACTIONS: DealAction[] = ["updatePaper", "removePaper"];
+/** These start from the checklist. */
+const PAPER_ACTIONS: DealAction[] = ["addPaper", "updatePaper", "removePaper"];
 
 export function getFooterActions(availableActions: DealAction[]): DealAction[] {
   return availableActions
@@ -38,6 +38,6 @@ export function getFooterActions(availableActions: DealAction[]): DealAction[] {
 }
 
 export function getMenuActions(availableActions: DealAction[]): DealAction[] {
-  const placedActions = [...getFooterActions(availableActions), ...PAPER_ROW_ACTIONS];
+  const placedActions = [...getFooterActions(availableActions), ...PAPER_ACTIONS];
   return availableActions.filter((action) => !placedActions.includes(action));
 }

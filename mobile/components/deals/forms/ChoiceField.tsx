@@ -8,16 +8,16 @@ interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProp
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   options: SelectOption<string>[];
+  onChange?(): void;
 }
 
 /** A group of radio chips bound to react-hook-form. */
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
-  options,
-  ...fieldProps
+  options, onChange, ...fieldProps
 }: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { onChange } });
   return (
     <FieldFrame {...fieldProps} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={fieldProps.label} className="flex-row flex-wrap gap-x-2">

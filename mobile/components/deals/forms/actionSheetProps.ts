@@ -14,3 +14,7 @@ export interface OpenedAction extends DealActionTarget {
 export interface ActionSheetProps extends OpenedAction {
   onClose(): void;
 }
+
+export function getTargetProofId({ deal, proofId }: OpenedAction): string {
+  return proofId ?? deal.pendingProofIds[0];
+}

@@ -67,7 +67,7 @@ export function BulkPricingSheet({ lines, currency, onApply, onClose }: BulkPric
         ))}
       </View>
       {mode === "price" ? (
-        <AmountField label={t("offers.line.unitPrice")} currency={currency} {...inputProps} />
+        <AmountField label={t("record.unitPrice")} currency={currency} {...inputProps} />
       ) : (
         <TextField label={`${t("offers.bulk.discount")} (%)`} inputMode="decimal" {...inputProps} />
       )}

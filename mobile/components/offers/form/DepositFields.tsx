@@ -42,7 +42,7 @@ export function DepositFields({ form }: { form: OfferForm }): ReactElement {
   return (
     <Card>
       <SwitchRow
-        title={t("offers.deposit.title")}
+        title={t("dealFields.deposit")}
         hint={t("offers.deposit.hint")}
         value={deposit.isEnabled}
         onChange={setIsEnabled}
@@ -59,7 +59,7 @@ export function DepositFields({ form }: { form: OfferForm }): ReactElement {
           <FormDateField
             control={control}
             name="terms.deposit.balanceDueOn"
-            label={t("offers.deposit.balanceDueOn")}
+            label={t("dealFields.balanceDueOn")}
           />
         </View>
       )}

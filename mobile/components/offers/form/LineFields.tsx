@@ -46,7 +46,7 @@ export const LineFields = memo(function LineFields({
           <TranslatedHintField
             control={control}
             name={`terms.lines.${index}.description`}
-            label={t(isCost ? "offers.line.cost" : "offers.line.description")}
+            label={t(isCost ? "offers.line.cost" : "dealFields.description")}
             placeholder={isCost ? t("offers.line.costPlaceholder") : undefined}
             trailing={removeButton}
           />
@@ -65,7 +65,7 @@ export const LineFields = memo(function LineFields({
           <FormTextField
             control={control}
             name={`terms.lines.${index}.quantity`}
-            label={t("offers.line.quantity")}
+            label={t("record.quantity")}
             hint={
               availableQuantity === undefined
                 ? undefined
@@ -79,7 +79,7 @@ export const LineFields = memo(function LineFields({
         <FormAmountField
           control={control}
           name={`terms.lines.${index}.unitPriceMinor`}
-          label={t(isCost ? "deals.amount" : "offers.line.unitPrice")}
+          label={t(isCost ? "dealFields.amount" : "record.unitPrice")}
           currency={currency}
           className="flex-[2]"
         />

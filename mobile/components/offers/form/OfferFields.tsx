@@ -59,11 +59,11 @@ export function OfferFields({ form, otherUserId, isFirstOffer = false }: OfferFi
       <TranslatedHintField
         control={control}
         name="terms.shippingTerms"
-        label={t("offers.shippingTerms")}
+        label={t("dealFields.shippingTerms")}
         placeholder={t("offers.shippingTermsPlaceholder")}
         multiline
       />
-      <FormTextField control={control} name="terms.note" label={t("offers.note")} multiline />
+      <FormTextField control={control} name="terms.note" label={t("dealFields.note")} multiline />
     </>
   );
 }

@@ -38,7 +38,7 @@ export function OfferFormSheet({
   const { isDirty, errors } = useFormState({ control: form.control });
   const linesError = errors.terms?.lines?.root ?? errors.terms?.lines;
   // An invalid field can be scrolled out of view, so the footer reports it too.
-  const formErrorCode = linesError?.message ?? (errors.role || errors.terms ? "offerIncomplete" : undefined);
+  const formErrorCode = linesError?.message ?? (errors.role || errors.terms ? "formIncomplete" : undefined);
 
   const sendOffer = form.handleSubmit((offer) =>
     command.mutate(buildCommand(offer), {

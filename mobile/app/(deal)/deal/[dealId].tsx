@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from "expo-router";
+import Handshake from "lucide-react-native/icons/handshake";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState, LoadableView, Screen } from "@/components/core";
+import { DealProvider } from "@/components/deals/DealProvider";
+import { DealDetail } from "@/components/deals/detail/DealDetail";
+import { useDeal } from "@/hooks/deals/useDeals";
+
+export default function DealScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { dealId } = useLocalSearchParams<{ dealId: string }>();
+  const deal = useDeal(dealId);
+  if (deal.data) {
+    return (
+      <DealProvider key={dealId} deal={deal.data}>
+        <DealDetail />
+      </DealProvider>
+    );
+  }
+  return (
+    <Screen title={t("deals.title")} layout="list">
+      <LoadableView state={deal}>
+        {() => <EmptyState icon={Handshake} tone="neutral" title={t("deals.notFound.title")} hint={t("deals.notFound.hint")} />}
+      </LoadableView>
+    </Screen>
+  );
+}

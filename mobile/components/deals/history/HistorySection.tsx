@@ -1,0 +1,53 @@
+import type { DealEvent } from "@hatchport/domain";
+import Clock from "lucide-react-native/icons/clock";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { InlineAction, LoadableView, Notice, Spinner } from "@/components/core";
+import { ExportRecordButton } from "@/components/record/ExportRecordButton";
+import { useDealContext } from "@/hooks/deals/useDealContext";
+import { useDealEvents } from "@/hooks/deals/useDealSources";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+import { SectionCard } from "../detail/SectionCard";
+import { EventRow } from "./EventRow";
+import { Fingerprint } from "./Fingerprint";
+
+const INITIAL_EVENT_COUNT = 6;
+const EVENTS_PER_PAGE = 50;
+
+function EventLog({ events }: { events: DealEvent[] }): ReactElement {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
+  const visibleEvents = events.slice(-visibleCount).reverse();
+  return (
+    <View>
+      {visibleEvents.map((event, index) => (
+        <EventRow key={event.id} event={event} isLast={index === visibleEvents.length - 1} />
+      ))}
+      {events.length > visibleCount && (
+        <InlineAction label={t("deals.showMore", { size: events.length - visibleCount })} onPress={() => setVisibleCount(visibleCount + EVENTS_PER_PAGE)} />
+      )}
+    </View>
+  );
+}
+
+/** The time-stamped log, newest first, with its fingerprint and its export. */
+export function HistorySection(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { deal } = useDealContext();
+  const events = useDealEvents(deal.id);
+  const isIncomplete = events.data !== undefined && events.data.length < deal.eventCount;
+  return (
+    <SectionCard icon={Clock} title={t("deals.history.title")}>
+      {isIncomplete && !isOnline && <Notice tone="neutral" message={t("deals.history.incomplete")} />}
+      <LoadableView state={events} skeleton={<Spinner />}>
+        {(data) => <EventLog events={data} />}
+      </LoadableView>
+      <Fingerprint deal={deal} events={events.data} />
+      <ExportRecordButton deal={deal} />
+    </SectionCard>
+  );
+}

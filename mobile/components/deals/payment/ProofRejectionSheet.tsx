@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+
+import { useProof } from "@/hooks/deals/useDealSources";
+
+import { getTargetProofId, type ActionSheetProps } from "../forms/actionSheetProps";
+import { TextActionSheet } from "../forms/TextActionSheet";
+import { ProofSummary } from "./ProofSummary";
+
+/** The seller answers "not received" to one proof. */
+export function ProofRejectionSheet(props: ActionSheetProps): ReactElement {
+  const proof = useProof(props.deal.id, getTargetProofId(props));
+  return <TextActionSheet {...props}>{proof && <ProofSummary proof={proof} />}</TextActionSheet>;
+}
