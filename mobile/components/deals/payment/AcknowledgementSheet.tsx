@@ -24,8 +24,9 @@ function AcknowledgementForm({ proof, ...props }: ActionSheetProps & { proof: Pa
   const { currency, dueMinor } = useDealContext().deal;
   const form = useForm({
     defaultValues: {
-      receivedMinor: proof.currency === currency ? formatAmountInput(proof.amountMinor, currency, language) : "",
-      coverage: "part",
+      receivedMinor:
+        proof.currency === currency ? formatAmountInput(proof.amountMinor, currency, language) : "",
+      coverage: "part" as const,
     },
     resolver: zodResolver(createAcknowledgementFormSchema(currency, language)),
   });
@@ -44,7 +45,12 @@ function AcknowledgementForm({ proof, ...props }: ActionSheetProps & { proof: Pa
       })}
     >
       <ProofSummary proof={proof} />
-      <FormAmountField control={form.control} name="receivedMinor" label={t("dealFields.received")} currency={currency} />
+      <FormAmountField
+        control={form.control}
+        name="receivedMinor"
+        label={t("dealFields.received")}
+        currency={currency}
+      />
       {coversDue && <Notice tone="success" message={t("deals.proof.settles")} />}
       {isBelowDue && (
         <>

@@ -1,4 +1,10 @@
-import { getOutstandingPapers, SHIPMENT_METHODS, shipmentFieldsSchema, toCalendarDate, type ShipmentFields } from "@hatchport/domain";
+import {
+  getOutstandingPapers,
+  SHIPMENT_METHODS,
+  shipmentFieldsSchema,
+  toCalendarDate,
+  type ShipmentFields,
+} from "@hatchport/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { FormProvider, useController, useForm, useWatch } from "react-hook-form";
@@ -23,7 +29,7 @@ export function ShipmentSheet(props: ActionSheetProps): ReactElement {
   const { deal } = useDealContext();
   const countryOptions = useCountryOptions();
   const translation = useDealTranslation(deal.papers.map((paper) => paper.title));
-  const form = useForm({
+  const form = useForm<ShipmentFields>({
     defaultValues: {
       method: "carrier",
       carrier: "",
@@ -77,9 +83,25 @@ export function ShipmentSheet(props: ActionSheetProps): ReactElement {
       ) : (
         <FormTextField control={control} name="location" label={t("deals.shipping.location")} />
       )}
-      <FormDateField control={control} name="shippedOn" label={t(isByCarrier ? "dealFields.shipDate" : "deals.shipping.handOverDate")} />
-      <SelectField label={t("dealFields.destCountry")} options={countryOptions} value={country.field.value} onChange={country.field.onChange} error={country.fieldState.error?.message} />
-      <FormTextField control={control} name="notes" label={t("dealFields.note")} placeholder={t("deals.optional")} multiline />
+      <FormDateField
+        control={control}
+        name="shippedOn"
+        label={t(isByCarrier ? "dealFields.shipDate" : "deals.shipping.handOverDate")}
+      />
+      <SelectField
+        label={t("dealFields.destCountry")}
+        options={countryOptions}
+        value={country.field.value}
+        onChange={country.field.onChange}
+        error={country.fieldState.error?.message}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t("dealFields.note")}
+        placeholder={t("deals.optional")}
+        multiline
+      />
     </DealFormSheet>
   );
 }

@@ -10,13 +10,18 @@ import { TrackingInputs } from "./TrackingInputs";
 
 export function TrackingSheet(props: ActionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { shipment } = props.deal;
+  const { carrier, tracking } = props.deal.shipment!;
   const form = useForm({
-    defaultValues: { carrier: shipment?.carrier, tracking: shipment?.tracking },
+    defaultValues: { carrier, tracking },
     resolver: zodResolver(trackingFieldsSchema),
   });
   return (
-    <DealFormSheet {...props} form={form} submitLabel={t("common.save")} buildSubmission={(fields) => ({ command: { type: "correctTracking", ...fields } })}>
+    <DealFormSheet
+      {...props}
+      form={form}
+      submitLabel={t("common.save")}
+      buildSubmission={(fields) => ({ command: { type: "correctTracking", ...fields } })}
+    >
       <FormProvider {...form}>
         <TrackingInputs />
       </FormProvider>
