@@ -1,4 +1,5 @@
 import { getAdminAuth } from "../stack/adminAuth";
+import { seedAttachments } from "./attachments";
 import { seedClients } from "./clients";
 import { seedConversations } from "./conversations";
 import { seedDeals } from "./deals";
@@ -15,6 +16,7 @@ export async function seedIfEmpty(): Promise<void> {
   await Promise.all(Object.values(SEED_TRADERS).map(createTraderAccount));
   await seedInventory();
   await seedConversations();
+  await seedAttachments();
   await seedDeals();
   await seedClients();
   await seedStreams();

@@ -60,7 +60,7 @@ test("the built functions install and load outside the checkout", () => {
     });
 
     expect(exportedNames.toString().trim().split(",")).toEqual(
-      expect.arrayContaining(["onMessageCreated", "dealCommand"]),
+      expect.arrayContaining(["onMessageCreated", "runDealCommand"]),
     );
   } finally {
     rmSync(cwd, { recursive: true });

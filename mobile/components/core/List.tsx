@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
 
 /** FlashList would otherwise keep the scroll position when a row moves to the top, and so hide that row. */
 const POSITION_OPTIONS = { disabled: true };
@@ -9,7 +9,9 @@ function getRowId(row: { id: string }): string {
 }
 
 /** A virtualized list of rows with ids. */
-export function List<Row extends { id: string }>(props: FlashListProps<Row>): ReactElement {
+export function List<Row extends { id: string }>(
+  props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> },
+): ReactElement {
   return (
     <FlashList
       keyExtractor={getRowId}

@@ -12,6 +12,7 @@ import { LocalStore } from "../storage/localStore";
 import { openDatabase } from "../storage/openDatabase";
 import type { Unsubscribe } from "../sync/listen";
 import { watchSource } from "../sync/liveSource";
+import { eraseAccountFromDevice } from "./accountDeletionService";
 import { getProfileSource } from "./profileService";
 
 export type AccountState =
@@ -40,10 +41,10 @@ async function openAccount(
   });
   const stopWatchingProfile = watchSource(session, getProfileSource(userId), {
     next(profile) {
-      accountStore.setState(
-        profile ? { status: "ready", session, profile } : { status: "needsProfile", session },
-        true,
-      );
+      if (profile) accountStore.setState({ status: "ready", session, profile }, true);
+      // A profile disappears only when its account is deleted, possibly on another device.
+      else if (accountStore.getState().status === "ready") void eraseAccountFromDevice(session);
+      else accountStore.setState({ status: "needsProfile", session }, true);
     },
   });
   signal.addEventListener("abort", stopWatchingProfile);
