@@ -4,7 +4,7 @@ import { PALETTES } from "@/constants/tokens";
 import type { Html } from "./html";
 
 const COLORS = PALETTES.light;
-const MONOSPACE_FONTS = 'ui-monospace, Menlo, "Roboto Mono", monospace';
+const MONOSPACE_FONTS = 'ui-monospace, Menlo, Consolas, "DejaVu Sans Mono", monospace';
 const FOOTER_STYLE = `font: 7pt ${MONOSPACE_FONTS}; color: ${COLORS.muted};`;
 
 /** System fonts only: the print engine has to cover every script without loading a file. */
@@ -15,9 +15,10 @@ const DOCUMENT_RULES = `
   h1 { font-size: 22pt; line-height: 1.25; }
   h2 { margin: 18pt 0 6pt; font-size: 12.5pt; color: ${COLORS.accent}; break-after: avoid; }
   h3 { font-size: 10pt; }
+  section p + p { margin-top: 6pt; }
   bdi { white-space: pre-wrap; }
   small { display: block; font-size: 7.5pt; color: ${COLORS.muted}; }
-  code { font: 7pt/1.6 ${MONOSPACE_FONTS}; }
+  code { font: 7.5pt/1.6 ${MONOSPACE_FONTS}; }
   time { white-space: nowrap; }
   table { width: 100%; border-collapse: collapse; font: inherit; }
   tr { break-inside: avoid; }
