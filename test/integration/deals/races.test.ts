@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { verifyEventChain, type Deal, type DealAction, type DealCommandBody } from "@hatchport/domain";
+import { verifyEventChain, type Deal, type DealCommandBody } from "@hatchport/domain";
 import { beforeAll, expect, test } from "vitest";
 
 import { sendDealCommand } from "@/services/deals/dealCommands";
@@ -122,12 +122,9 @@ test("cancel against acknowledge: the deal is paid, or cancelled with the unansw
 test("each command of a trade, sent twice at once, succeeds twice and acts once", async () => {
   const item = await createItem(seller.userId, { quantity: 5 });
   const dealId = randomUUID();
-  async function sendTwice(
-    client: Client,
-    body: DealCommandBody<DealAction | "createDeal">,
-    clientId: string = randomUUID(),
-  ) {
-    await Promise.all([1, 2].map(() => sendDealCommand(client, { ...body, dealId, clientId })));
+  async function sendTwice(client: Client, body: DealCommandBody, clientId: string = randomUUID()) {
+    const command = { ...body, dealId, clientId };
+    await Promise.all([sendDealCommand(client, command), sendDealCommand(client, command)]);
     return clientId;
   }
 

@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+
+import { FAILURE_TRIGGER } from "@hatchport/dev/translation";
+import fc from "fast-check";
+
+import { CONVERSATIONS, markConversationRead } from "@/services/chat/conversationService";
+
+import { startClient } from "../support/clients";
+import { selectElement } from "../support/randomDealCommands";
+import { retryUntilSuccess } from "./retryUntilSuccess";
+import type { FaultCounts, SoakTrader } from "./traders";
+
+/** Above zero, so that a fault usually interrupts messages that are still being sent. */
+const MAX_UNSENT_MESSAGES = 2;
+
+function createChanceArbitrary(denominator: number) {
+  return fc.nat(denominator - 1).map((value) => value === 0);
+}
+
+const chatStepArbitrary = fc.noBias(
+  fc.record({
+    conversationIndex: fc.nat(),
+    failsTranslation: createChanceArbitrary(12),
+    dropsConnection: createChanceArbitrary(15),
+    reconnects: createChanceArbitrary(3),
+    restarts: createChanceArbitrary(20),
+    readsChat: createChanceArbitrary(4),
+  }),
+);
+
+async function restartClient(trader: SoakTrader) {
+  const { account, database, connectivity } = trader.client;
+  await trader.client.stop();
+  trader.client = await startClient(account, { database, isOnline: connectivity.getState().isOnline });
+}
+
+async function readChat({ client, userId, readCounts }: SoakTrader, conversationId: string) {
+  const conversation = await client.store.getDocument(CONVERSATIONS, conversationId);
+  if (!conversation) return;
+  await markConversationRead(client, conversation);
+  readCounts.set(conversationId, conversation.receivedCounts[userId]);
+}
+
+/** Sends one trader's messages, while their connection drops and their app restarts. They end online. */
+export async function runChatLoad(
+  trader: SoakTrader,
+  messageCount: number,
+  seed: number,
+  faults: FaultCounts,
+) {
+  const isOnline = () => trader.client.connectivity.getState().isOnline;
+  const assertOutboxIsShort = () =>
+    assert.ok(
+      trader.client.outbox.state.getState().messages.length <= MAX_UNSENT_MESSAGES,
+      "The outbox is stuck",
+    );
+
+  for (const step of fc.sample(chatStepArbitrary, { seed, numRuns: messageCount })) {
+    const conversationId = selectElement(trader.conversationIds, step.conversationIndex);
+    const sentBodies = trader.sentBodies.get(conversationId)!;
+    const body = `This is my message number ${sentBodies.length} about the ${step.failsTranslation ? FAILURE_TRIGGER : "animals"}`;
+    await trader.client.outbox.enqueueMessage(
+      conversationId,
+      { kind: "text", body },
+      trader.client.account.language,
+    );
+    sentBodies.push(body);
+    if (step.failsTranslation) faults.translatorFailures++;
+    if (step.readsChat) await readChat(trader, conversationId);
+
+    if (isOnline() && step.dropsConnection) {
+      await trader.client.setOnline(false);
+      faults.droppedConnections++;
+    } else if (!isOnline() && step.reconnects) {
+      await trader.client.setOnline(true);
+    }
+    if (step.restarts) {
+      await restartClient(trader);
+      faults.clientRestarts++;
+    }
+    if (isOnline()) await retryUntilSuccess(assertOutboxIsShort);
+  }
+  if (!isOnline()) await trader.client.setOnline(true);
+}

@@ -1,0 +1,39 @@
+import "../support/environment";
+
+import { DEAL_STATUSES } from "@hatchport/domain";
+
+import { startTestBackend } from "../support/backend";
+import { stopAllClients } from "../support/clients";
+import { runSoak } from "./runSoak";
+
+const LONG_SOAK = { traderCount: 50, roundCount: 25, messagesPerTraderAndRound: 8, dealsPerRound: 20 };
+
+/** Runs 10,000 messages and 500 deals. The optional command-line argument is the seed. */
+async function runLongSoak() {
+  const seed = Number(process.argv[2] ?? 1);
+  if (!Number.isInteger(seed)) throw new Error(`The seed must be an integer, not "${process.argv[2]}"`);
+  const stopBackend = await startTestBackend();
+  try {
+    const { messageCount, deals, faults } = await runSoak({
+      ...LONG_SOAK,
+      seed,
+      onRoundEnd: (roundNumber) => console.log(`Round ${roundNumber} of ${LONG_SOAK.roundCount}`),
+    });
+    const dealCounts = DEAL_STATUSES.map((status) => [
+      status,
+      deals.filter((deal) => deal.status === status).length,
+    ]);
+    console.log(`Seed ${seed}: verified ${messageCount} messages and ${deals.length} deals`);
+    console.table({ ...Object.fromEntries(dealCounts), ...faults });
+  } finally {
+    await stopAllClients();
+    await stopBackend();
+  }
+}
+
+runLongSoak()
+  .catch((error: unknown) => {
+    console.error(error);
+    process.exitCode = 1;
+  })
+  .finally(() => process.exit());

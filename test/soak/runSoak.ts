@@ -1,0 +1,72 @@
+import { selectElement } from "../support/randomDealCommands";
+import { runChatLoad } from "./chatLoad";
+import { runDealLoad, type SoakDeal } from "./dealLoad";
+import { retryUntilSuccess } from "./retryUntilSuccess";
+import { repeatTriggers, restartFunctions } from "./serverFaults";
+import { createTraders, selectPartner, type FaultCounts, type SoakTrader } from "./traders";
+import { verifyChats, verifyDeal, verifyHoldings } from "./verification";
+
+/** Two deals of a round share a seller, so that they compete for the same stock at the same time. */
+const DEALS_PER_SELLER = 2;
+const SEED_RANGE = 1_000_000;
+
+export interface SoakOptions {
+  /** Decides the messages, commands and client faults. Their interleaving is left to the machine. */
+  seed: number;
+  traderCount: number;
+  /** In each round every trader chats while the deals run and the functions restart once. */
+  roundCount: number;
+  messagesPerTraderAndRound: number;
+  dealsPerRound: number;
+  onRoundEnd?(roundNumber: number): void;
+}
+
+/** Triggers and listeners finish after the load, so a check is repeated until it holds or times out. */
+const VERIFICATION_OPTIONS = { timeoutMs: 180_000, intervalMs: 1000 };
+
+async function verifyAllDeals(traders: SoakTrader[], soakDeals: SoakDeal[]) {
+  const deals = [];
+  for (const soakDeal of soakDeals) deals.push(await verifyDeal(soakDeal));
+  for (const trader of traders) await verifyHoldings(trader, deals);
+  return deals;
+}
+
+/** Runs the load with its faults, and throws unless every message, count, total and stock figure is right. */
+export async function runSoak(options: SoakOptions) {
+  const { traderCount, roundCount, messagesPerTraderAndRound, dealsPerRound } = options;
+  const traders = await createTraders(traderCount);
+  const faults: FaultCounts = {
+    droppedConnections: 0,
+    clientRestarts: 0,
+    functionsRestarts: 0,
+    repeatedTriggers: 0,
+    repeatedCommands: 0,
+    translatorFailures: 0,
+  };
+  const soakDeals: SoakDeal[] = [];
+  let nextSeed = options.seed * SEED_RANGE;
+
+  async function runDeal(dealIndex: number) {
+    const sellerIndex = Math.floor(dealIndex / DEALS_PER_SELLER);
+    const buyer = selectPartner(traders, sellerIndex, dealIndex);
+    const soakDeal = await runDealLoad(selectElement(traders, sellerIndex), buyer, nextSeed++, faults);
+    soakDeals.push(soakDeal);
+    await repeatTriggers(soakDeal.dealId, faults);
+  }
+
+  for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+    await Promise.all([
+      ...traders.map((trader) => runChatLoad(trader, messagesPerTraderAndRound, nextSeed++, faults)),
+      ...Array.from({ length: dealsPerRound }, (_value, index) =>
+        runDeal(roundIndex * dealsPerRound + index),
+      ),
+      restartFunctions(faults),
+    ]);
+    for (const trader of traders) await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
+    options.onRoundEnd?.(roundIndex + 1);
+  }
+
+  const deals = await retryUntilSuccess(() => verifyAllDeals(traders, soakDeals), VERIFICATION_OPTIONS);
+  const messageCount = traders.flatMap(({ sentBodies }) => [...sentBodies.values()].flat()).length;
+  return { messageCount, deals, faults };
+}
