@@ -31,7 +31,8 @@ export function recordPhoto(
     await writeFile(path.join(directory, "photo.jpg"), photo!.bytes);
     await runFfmpeg(directory, [
       ...toArguments({ framerate: 15, i: "photo.jpg", vf: CAMERA_FILTERS, t: durationMs / 1000 }),
-      ...toArguments({ "c:v": "libvpx", deadline: "realtime", "cpu-used": 8, "b:v": "600k" }),
+      // The threads of libvpx spin while they wait, which takes minutes on a busy machine.
+      ...toArguments({ "c:v": "libvpx", threads: 1, deadline: "realtime", "cpu-used": 8, "b:v": "600k" }),
       "recording.webm",
     ]);
     const storePath = getRecordingPath(streamId, item.ownerId, startedAt);
