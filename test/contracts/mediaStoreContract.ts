@@ -9,13 +9,13 @@ import {
   toMediaUrl,
 } from "@hatchport/domain";
 import { openConversation } from "@hatchport/functions/chat/openConversation";
-import { getDatabase } from "@hatchport/functions/common/firestore";
 import type { ServerMediaStore } from "@hatchport/functions/media/serverMediaStore";
 import { beforeAll, describe, expect, test } from "vitest";
 
 import type { MediaStore } from "@/types/mediaStore";
 
 import { createClient, type Client } from "../support/clients";
+import { createDeal } from "../support/deals";
 import { createItem } from "../support/items";
 import { readDeviceFile } from "../support/mediaStore";
 import { createPdf, HEIC_WITH_GPS, JPEG_HEADER, PNG_HEADER, PROGRAM } from "../support/sampleFiles";
@@ -34,7 +34,7 @@ export function defineMediaStoreContract({ createStore, serverStore }: MediaStor
   let otherParty: Client;
   let outsider: Client;
   let conversationId: string;
-  const dealId = randomUUID();
+  let dealId: string;
 
   const createItemPath = () => getItemPhotoPath(owner.userId, randomUUID());
   const createChatPath = () => getChatPhotoPath(conversationId, randomUUID());
@@ -45,9 +45,7 @@ export function defineMediaStoreContract({ createStore, serverStore }: MediaStor
   beforeAll(async () => {
     [owner, otherParty, outsider] = await Promise.all([createClient(), createClient(), createClient()]);
     conversationId = await openConversation(owner.userId, otherParty.userId);
-    await getDatabase()
-      .doc(`deals/${dealId}`)
-      .set({ partyIds: [owner.userId, otherParty.userId] });
+    dealId = (await createDeal(owner.userId, otherParty.userId)).id;
   });
 
   describe("content", () => {

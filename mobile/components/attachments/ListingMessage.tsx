@@ -19,8 +19,10 @@ interface ItemListingCardProps {
 function ItemListingCard({ itemId, ...cardProps }: ItemListingCardProps): ReactElement {
   const { t } = useTranslation();
   const { data: item } = useItem(itemId);
-  if (!item) {
-    const status = item === null && <StatusPill tone="neutral" label={t("attachments.listing.notListed")} />;
+  // The button is present while the item loads, so that the card keeps its height.
+  if (item === undefined) return <ListingCard {...cardProps} offerSubject={{ listing: cardProps.listing }} />;
+  if (item === null) {
+    const status = <StatusPill tone="neutral" label={t("attachments.listing.notListed")} />;
     return <ListingCard {...cardProps} status={status} />;
   }
   return (

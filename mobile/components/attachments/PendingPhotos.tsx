@@ -1,4 +1,5 @@
 import { toMediaUrl } from "@hatchport/domain";
+import { useFlashListContext } from "@shopify/flash-list";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
@@ -13,8 +14,15 @@ import { PhotoBubble } from "./PhotoBubble";
 
 function PendingPhoto({ job }: { job: UploadJob }): ReactElement {
   const isUploading = useIsOnline() && job.status === "pending";
+  const messageList = useFlashListContext();
+
+  // The list follows new rows by itself, but not a footer that grows.
+  function scrollIntoView(): void {
+    messageList?.getRef()?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View testID="pending-photo" className="items-end gap-1 px-4 py-1">
+    <View testID="pending-photo" onLayout={scrollIntoView} className="items-end gap-1 px-4 py-1">
       <View>
         <PhotoBubble isOwn url={toMediaUrl(job.paths[0])} />
         <View className="absolute inset-0 items-center justify-center">
