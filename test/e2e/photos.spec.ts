@@ -126,3 +126,18 @@ test("the viewer responds to double tap, pan and pinch", async ({ createTrader }
   ]);
   await expect(photo).toHaveCSS("transform", "matrix(1, 0, 0, 1, 0, 0)");
 });
+
+test("signing out removes the device's copies of stored files", async ({ createTrader }) => {
+  const sender = await createTrader();
+  const { page } = sender;
+  const listCaches = () => page.evaluate(() => caches.keys());
+  await openChat(sender, await createAccount());
+  await sendPhoto(page, await drawJpeg(page));
+  await expect.poll(listCaches).toEqual(["hatchport-media"]);
+
+  await page.goto("/settings");
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByTestId("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await expect.poll(listCaches).toEqual([]);
+});

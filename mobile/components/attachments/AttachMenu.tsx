@@ -1,6 +1,7 @@
 import Camera from "lucide-react-native/icons/camera";
 import Handshake from "lucide-react-native/icons/handshake";
 import ImageIcon from "lucide-react-native/icons/image";
+import ImageOff from "lucide-react-native/icons/image-off";
 import Link from "lucide-react-native/icons/link";
 import Turtle from "lucide-react-native/icons/turtle";
 import type { ReactElement } from "react";
@@ -9,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { MenuSheet, type MenuAction } from "@/components/core";
 import { useHasMediaStore } from "@/hooks/media/useUploads";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { showToast } from "@/hooks/useOverlays";
 import type { FileSource } from "@/types/pickedFile";
 
 interface AttachMenuProps {
@@ -30,20 +32,19 @@ export function AttachMenu({
   const { t } = useTranslation();
   const hasMediaStore = useHasMediaStore();
   const isOnline = useIsOnline();
+  const photoActions: MenuAction[] = [
+    { icon: ImageIcon, title: t("media.photo"), onPress: () => onSendPhotos("library") },
+    { icon: Camera, title: t("media.camera"), onPress: () => onSendPhotos("camera") },
+  ];
+  const unavailablePhotoAction: MenuAction = {
+    icon: ImageOff,
+    tone: "neutral",
+    title: t("media.photo"),
+    hint: t("errors.filesUnavailable"),
+    onPress: () => showToast({ message: t("errors.filesUnavailable"), isError: true }),
+  };
   const actions: MenuAction[] = [
-    {
-      icon: ImageIcon,
-      title: t("media.photo"),
-      hint: hasMediaStore ? undefined : t("errors.filesUnavailable"),
-      isDisabled: !hasMediaStore,
-      onPress: () => onSendPhotos("library"),
-    },
-    {
-      icon: Camera,
-      title: t("media.camera"),
-      isDisabled: !hasMediaStore,
-      onPress: () => onSendPhotos("camera"),
-    },
+    ...(hasMediaStore ? photoActions : [unavailablePhotoAction]),
     { icon: Turtle, title: t("attachments.shareItem"), onPress: onShareItem },
     { icon: Link, title: t("attachments.pasteLink"), onPress: onPasteLink },
     {
