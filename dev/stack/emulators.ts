@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, openSync } from "node:fs";
-import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readFile, rm, symlink, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -17,10 +17,13 @@ const READY_POLL_INTERVAL_MS = 200;
 /** The emulator starts one process per concurrent invocation; its default of 50 exhausts a laptop's memory. */
 const MAX_CONCURRENT_INVOCATIONS = "6";
 
-async function writeEmulatorConfig(host: string): Promise<void> {
+async function writeEmulatorConfig(host: string, temporaryDirectory: string): Promise<void> {
+  // The emulator does not watch a path that contains a dot directory, so it reads the bundle through a link.
+  const functionsLink = path.join(temporaryDirectory, "functions");
+  await symlink(path.join(RUNTIME_DIRECTORY, "functions"), functionsLink, "junction");
   const config = {
     firestore: { rules: path.join(ROOT_DIRECTORY, "firestore.rules") },
-    functions: { source: "functions" },
+    functions: { source: path.relative(RUNTIME_DIRECTORY, functionsLink) },
     emulators: {
       auth: { host, port: PORTS.auth },
       firestore: { host, port: PORTS.firestore, websocketPort: PORTS.firestoreWebSocket },
@@ -49,13 +52,13 @@ async function waitUntilReady(child: ChildProcess): Promise<void> {
 
 /** Starts the Auth, Firestore and Functions emulators, and returns the function that stops them. */
 export async function startEmulators(host: string, shouldPersist: boolean): Promise<() => Promise<void>> {
-  await writeEmulatorConfig(host);
   const commandArguments = ["emulators:start", "--only", "auth,firestore,functions", "--project", PROJECT_ID];
   if (shouldPersist) commandArguments.push("--export-on-exit", EXPORT_DIRECTORY);
   if (existsSync(EXPORT_DIRECTORY)) commandArguments.push("--import", EXPORT_DIRECTORY);
 
   // The CLI finds its hub through a file in TMPDIR that is named after the project, so stacks must not share it.
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "hp-"));
+  await writeEmulatorConfig(host, temporaryDirectory);
   const logDescriptor = openSync(EMULATOR_LOG_FILE, "w");
   const child = spawn("firebase", commandArguments, {
     cwd: RUNTIME_DIRECTORY,
