@@ -8,6 +8,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon, StatusPill, Text } from "@/components/core";
 import { useItemTexts } from "@/hooks/inventory/useItemTexts";
+import { useUploadJobs } from "@/hooks/media/useUploads";
 
 import { ItemCover } from "./ItemCover";
 import { ItemStatusPill } from "./ItemStatusPill";
@@ -48,6 +49,7 @@ export const ItemCard = memo(function ItemCard({
 }: ItemCardProps): ReactElement {
   const { t } = useTranslation();
   const { price, stock } = useItemTexts(item);
+  const isUploading = useUploadJobs(item.id).length > 0;
   const name = item.title || item.morph;
   const details = [item.animalId, item.hatchDate?.slice(0, 4), name && item.species];
   return (
@@ -65,7 +67,11 @@ export const ItemCard = memo(function ItemCard({
       <View>
         <ItemCover item={item} className="aspect-[5/4] w-full" />
         <View className="absolute inset-x-2 bottom-2 flex-row">
-          <ItemStatusPill item={item} />
+          {isUploading ? (
+            <StatusPill tone="info" label={t("inventory.photosPending")} className="shrink" />
+          ) : (
+            <ItemStatusPill item={item} />
+          )}
         </View>
         {stock !== "" && (
           <StatusPill label={stock} tone="neutral" className="absolute left-2 top-2 max-w-[90%]" />

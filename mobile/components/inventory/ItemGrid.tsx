@@ -57,7 +57,7 @@ export function ItemGrid({
   return (
     <View className="flex-1 overflow-hidden">
       <List
-        {...{ ref: listRef }}
+        ref={listRef}
         data={items.data}
         numColumns={2}
         extraData={selectedItems}
