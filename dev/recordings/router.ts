@@ -1,7 +1,7 @@
 import { createHmac } from "node:crypto";
 
-import { AppError, documentIdSchema, type Stream } from "@hatchport/domain";
-import { decodeSnapshot, getDatabase } from "@hatchport/functions/common/firestore";
+import { AppError, documentIdSchema } from "@hatchport/domain";
+import { findStream } from "@hatchport/functions/replays/replayDocument";
 import { Router } from "express";
 
 import { authenticateUser } from "../server/authentication";
@@ -17,9 +17,7 @@ function signLink(storePath: string, expiresAt: number): string {
 /** Only a ready replay and its poster are served, never the recordings that they were made from. */
 async function assertPublished(recordingUrl: string): Promise<void> {
   const { data: streamId } = documentIdSchema.safeParse(toStorePath(recordingUrl).split("/")[0]);
-  const stream = streamId
-    ? decodeSnapshot<Stream>(await getDatabase().doc(`streams/${streamId}`).get())
-    : undefined;
+  const stream = streamId ? await findStream(streamId) : undefined;
   if (
     stream?.replay?.state !== "ready" ||
     ![stream.replayUrl, stream.replay.posterUrl].includes(recordingUrl)

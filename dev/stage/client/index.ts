@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 
 import type { StageParticipant, StageTransport } from "@/types/stageTransport";
 
-import { requestDevServer, type DevServerConnection } from "../../server/client";
+import { getPlaybackUrl } from "../../recordings/playbackUrl";
+import type { DevServerConnection } from "../../server/client";
 import { captureMedia, type LocalMedia } from "./localMedia";
 import { RoomSession } from "./roomSession";
 import { StageVideo } from "./StageVideo";
@@ -16,6 +17,7 @@ export function createDevStageTransport(server: DevServerConnection): StageTrans
   return {
     captureMedia,
     VideoView: StageVideo,
+    getPlaybackUrl: (storedUrl) => getPlaybackUrl(server, storedUrl),
 
     join(streamId) {
       session?.close();
@@ -42,15 +44,6 @@ export function createDevStageTransport(server: DevServerConnection): StageTrans
     onParticipants(listener) {
       listener(participantStore.getState());
       return participantStore.subscribe((participants) => listener(participants));
-    },
-
-    async getPlaybackUrl(storedUrl) {
-      const response = await requestDevServer(
-        server,
-        `/recordings/link?url=${encodeURIComponent(storedUrl)}`,
-      );
-      const { path } = await response.json();
-      return server.baseUrl + path;
     },
   };
 }

@@ -12,12 +12,21 @@ const KEYFRAME_INTERVAL_MS = 3000;
 interface Subscription {
   peer: RTCPeerConnection;
   tracks: MediaStreamTrack[];
+  answer: Promise<string>;
+}
+
+/** Closing a peer in the middle of its answer would fail the answer, and with it the client's whole socket. */
+function closeAfterAnswer(peer: RTCPeerConnection, answer: Promise<string> | undefined): void {
+  Promise.allSettled([answer])
+    .then(() => peer.close())
+    .catch(console.error);
 }
 
 /** Receives one user's camera and microphone, records them, and forwards them to each subscriber. */
 export class Publication {
   readonly id = randomUUID();
   private readonly peer: RTCPeerConnection;
+  private answer?: Promise<string>;
   private readonly recorder: Recorder;
   private readonly subscriptions = new Map<object, Subscription>();
   private readonly keyframeTimer = setInterval(() => this.requestKeyframe(), KEYFRAME_INTERVAL_MS);
@@ -40,7 +49,8 @@ export class Publication {
   }
 
   acceptPublisher(offerSdp: string): Promise<string> {
-    return answerOffer(this.peer, offerSdp);
+    this.answer = answerOffer(this.peer, offerSdp);
+    return this.answer;
   }
 
   setTrackState(trackState: TrackState): void {
@@ -61,12 +71,14 @@ export class Publication {
     peer.connectionStateChange.subscribe((state) => {
       if (state === "connected") this.requestKeyframe();
     });
-    this.subscriptions.set(subscriber, { peer, tracks });
-    return answerOffer(peer, offerSdp);
+    const answer = answerOffer(peer, offerSdp);
+    this.subscriptions.set(subscriber, { peer, tracks, answer });
+    return answer;
   }
 
   removeSubscriber(subscriber: object): void {
-    this.subscriptions.get(subscriber)?.peer.close().catch(console.error);
+    const subscription = this.subscriptions.get(subscriber);
+    if (subscription) closeAfterAnswer(subscription.peer, subscription.answer);
     this.subscriptions.delete(subscriber);
   }
 
@@ -74,7 +86,7 @@ export class Publication {
     clearInterval(this.keyframeTimer);
     for (const subscriber of this.subscriptions.keys()) this.removeSubscriber(subscriber);
     this.recorder.close();
-    this.peer.close().catch(console.error);
+    closeAfterAnswer(this.peer, this.answer);
   }
 
   private handlePacket(kind: string, packet: RtpPacket): void {

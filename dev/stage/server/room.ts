@@ -1,5 +1,6 @@
 import { AppError, type Stream } from "@hatchport/domain";
-import { decodeSnapshot, getDatabase } from "@hatchport/functions/common/firestore";
+import { decodeSnapshot } from "@hatchport/functions/common/firestore";
+import { getStreamRef } from "@hatchport/functions/live/references";
 
 import { MAX_VIEWER_COUNT, type ClientMessage, type PeerOffer, type ServerMessage } from "../protocol";
 import { Publication } from "./publication";
@@ -25,19 +26,17 @@ export class Room {
     private readonly streamId: string,
   ) {
     this.firstSnapshot = new Promise((resolve, reject) => {
-      this.stopListening = getDatabase()
-        .doc(`streams/${streamId}`)
-        .onSnapshot(
-          (snapshot) => {
-            this.stream = decodeSnapshot<Stream>(snapshot);
-            this.updateMembers();
-            resolve();
-          },
-          (error) => {
-            for (const member of this.members) member.disconnect();
-            reject(error);
-          },
-        );
+      this.stopListening = getStreamRef(streamId).onSnapshot(
+        (snapshot) => {
+          this.stream = decodeSnapshot<Stream>(snapshot);
+          this.updateMembers();
+          resolve();
+        },
+        (error) => {
+          for (const member of this.members) member.disconnect();
+          reject(error);
+        },
+      );
     });
   }
 

@@ -7,7 +7,7 @@ export const FRAME_DURATION_MS = 1000 / FRAME_RATE;
 export const SAMPLE_RATE = 48_000;
 
 /** The colours of the app's dark stage, as RRGGBB. */
-export const COLORS = { stage: "14100F", card: "2B2422", disc: "C8391B", text: "FFFFFF" };
+export const COLORS = { stage: "14100F", tile: "2B2422", disc: "C8391B", text: "FFFFFF" };
 
 /** Scenes are joined without encoding them again, so every setting that reaches the H.264 headers is fixed. */
 export const VIDEO_ENCODER_ARGUMENTS = toArguments({

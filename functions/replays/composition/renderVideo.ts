@@ -18,7 +18,7 @@ function getPictureFilters({ width, height }: SceneTile): string[] {
   return [
     `scale=${width}:${height}:force_original_aspect_ratio=decrease:force_divisible_by=2:eval=frame`,
     "format=yuv420p",
-    `pad=${width}:${height}:-1:-1:color=0x${COLORS.stage}:eval=frame`,
+    `pad=${width}:${height}:-1:-1:color=0x${COLORS.tile}:eval=frame`,
     `fps=${FRAME_RATE}:start_time=0`,
   ];
 }
@@ -31,7 +31,7 @@ async function createNameCardFilters(
   const scriptName = `card-${tileIndex}.ass`;
   await writeFile(path.join(directory, scriptName), createNameCardScript(tile));
   return [
-    `color=0x${COLORS.card}:size=${tile.width}x${tile.height}:rate=${FRAME_RATE}`,
+    `color=0x${COLORS.tile}:size=${tile.width}x${tile.height}:rate=${FRAME_RATE}`,
     "trim=end_frame=1",
     `drawbox=color=0x${COLORS.stage}:thickness=2`,
     `ass=${scriptName}`,

@@ -48,7 +48,7 @@ function getCoverage(packetList: string, kind: TrackKind, offsetMs: number): Int
 /** Downloads the recordings that overlap `segment`, oldest first. An unreadable one has no coverage. */
 export async function downloadSources(
   store: RecordingStore,
-  { streamId, startedAt }: ReplayTimeline,
+  { streamId, startedAt }: Pick<ReplayTimeline, "streamId" | "startedAt">,
   segment: Interval,
   directory: string,
 ): Promise<Source[]> {

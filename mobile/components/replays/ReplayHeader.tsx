@@ -22,7 +22,7 @@ export function ReplayHeader({ stream }: { stream: Stream }): ReactElement {
         role="button"
         accessibilityHint={t("chat.viewTrader")}
         onPress={() => router.push(`/trader/${stream.hostId}`)}
-        className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-70"
+        className="min-h-11 flex-1 flex-row items-center gap-2.5 pr-1 active:opacity-70"
       >
         <Avatar trader={stream.host} size={36} />
         <View className="flex-1">

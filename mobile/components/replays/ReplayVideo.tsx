@@ -45,12 +45,14 @@ export function ReplayVideo({ playback, stage }: ReplayVideoProps): ReactElement
         setWidth(Math.min(layout.width, layout.height * ASPECT_RATIO))
       }
     >
-      <View style={frameSize}>
+      <View className="overflow-hidden rounded-card bg-stage-raised" style={frameSize}>
+        {/* Android cannot round the corners of the default surface view. */}
         <VideoView
           playsInline
           player={playback.player}
           nativeControls={false}
           contentFit="contain"
+          surfaceType="textureView"
           style={frameSize}
         />
         {stage && stage.stageUserIds.length > 1 && <NameTags stage={stage} />}

@@ -38,14 +38,16 @@ export function SeekBar({
         {positionText}
       </Text>
       <View className="flex-1">
-        <View className="absolute inset-x-2.5 top-1.5">
-          {chapters.map(({ startMs }) => (
-            <View
-              key={startMs}
-              className="absolute -ml-0.5 h-1 w-1 rounded-full bg-on-stage-muted"
-              style={{ left: `${(100 * startMs) / durationMs}%` }}
-            />
-          ))}
+        <View className="absolute inset-x-2.5 top-2.5">
+          {chapters
+            .filter(({ startMs }) => startMs > 0)
+            .map(({ startMs }) => (
+              <View
+                key={startMs}
+                className="absolute -ml-0.5 h-1 w-1 rounded-full bg-on-stage-muted"
+                style={{ left: `${(100 * startMs) / durationMs}%` }}
+              />
+            ))}
         </View>
         <Slider
           tapToSeek

@@ -1,9 +1,14 @@
 import { randomUUID } from "node:crypto";
 
+import { createDevRecordingStore } from "@hatchport/dev/recordings/recordingStore";
+import { runInTemporaryDirectory } from "@hatchport/functions/replays/composition/ffmpeg";
+import { downloadSources, type TrackKind } from "@hatchport/functions/replays/composition/sources";
 import type { Page } from "@playwright/test";
 import { expect, test } from "vitest";
 
 import { setUpWebRtcStage } from "../../support/stage/webRtcStage";
+
+const MAX_LOSS_MS = 1000;
 
 const stage = setUpWebRtcStage();
 
@@ -68,4 +73,31 @@ test("a user's second device replaces their first", async () => {
   await expect
     .poll(viewer.listParticipants)
     .toMatchObject([{ userId: host.userId, mediaId: expect.not.stringContaining(mediaId) }]);
+});
+
+/** Returns the time of the last recorded packet of `kind`, in epoch milliseconds. */
+function getRecordedUntil(streamId: string, kind: TrackKind) {
+  return runInTemporaryDirectory(async (directory) => {
+    const allTime = { startMs: 0, endMs: Infinity };
+    const sources = await downloadSources(
+      createDevRecordingStore(),
+      { streamId, startedAt: 0 },
+      allTime,
+      directory,
+    );
+    return Math.max(...sources.flatMap(({ coverage }) => coverage[kind].map(({ endMs }) => endMs)));
+  });
+}
+
+test("a publisher whose browser dies keeps the picture and sound that it had sent", async () => {
+  const { streamId, host, viewer } = await startStream();
+  await expectMoreFrames(viewer.page);
+  const aliveAt = Date.now();
+  await expectMoreFrames(viewer.page);
+
+  await host.page.context().close();
+  await expect.poll(viewer.listUserIds).toEqual([]);
+
+  expect(await getRecordedUntil(streamId, "video")).toBeGreaterThan(aliveAt - MAX_LOSS_MS);
+  expect(await getRecordedUntil(streamId, "audio")).toBeGreaterThan(aliveAt - MAX_LOSS_MS);
 });

@@ -34,6 +34,7 @@ export const PULSE_DURATION_MS = 200;
 
 export const RECORDING_ENCODER_ARGUMENTS = toArguments({
   "c:v": "libvpx",
+  threads: 1,
   deadline: "realtime",
   "cpu-used": 8,
   "b:v": "600k",
