@@ -9,7 +9,9 @@ import {
   type DealCommandBody,
   type DealEvent,
   type DealRole,
+  type Offer,
   type OfferTerms,
+  type PaymentProof,
   type TraderSummary,
 } from "@hatchport/domain";
 
@@ -33,10 +35,23 @@ export function getFileHash(url: string) {
   return createHash("sha256").update(url).digest("hex");
 }
 
-/** A deal with its events, built in memory by the real rules. It starts with an offer by the buyer. */
+function applyWrites<Document extends { id: string }>(
+  documents: Document[],
+  update?: Partial<Document>,
+  addition?: Document,
+) {
+  const updatedDocuments = documents.map((document) =>
+    document.id === update?.id ? { ...document, ...update } : document,
+  );
+  return addition ? [...updatedDocuments, addition] : updatedDocuments;
+}
+
+/** A deal with its subcollections, built in memory by the real rules. It starts with an offer by the buyer. */
 export class DealLog {
   deal!: Deal;
   readonly events: DealEvent[] = [];
+  offers: Offer[] = [];
+  proofs: PaymentProof[] = [];
   private readonly dealId = randomUUID();
   private readonly parties: Record<DealRole, LogParty>;
 
@@ -66,12 +81,14 @@ export class DealLog {
       isBlocked: false,
     };
     const parties = Object.fromEntries(Object.values(this.parties).map(({ id, ...party }) => [id, party]));
-    const { deal, event } =
+    const { deal, event, newOffer, offerUpdate, newProof, proofUpdate } =
       command.type === "createDeal"
         ? applyDealCreation(command, parties, context)
         : applyDealCommand(this.deal, command, context);
     this.deal = deal;
     if (event) this.events.push(event);
+    this.offers = applyWrites(this.offers, offerUpdate, newOffer);
+    this.proofs = applyWrites(this.proofs, proofUpdate, newProof);
     return this;
   }
 

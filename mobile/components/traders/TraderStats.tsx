@@ -25,7 +25,7 @@ export function TraderStats({ trader }: { trader: User }): ReactElement {
           key={label}
           accessible
           testID="trader-stat"
-          className={clsx("flex-1 gap-0.5 px-1", index > 0 && "border-l border-line")}
+          className={clsx("shrink grow gap-0.5 px-2", index > 0 && "border-l border-line")}
         >
           <Text variant="heading" className="text-center">
             {value}
