@@ -21,6 +21,12 @@ async function writeEmulatorConfig(host: string, temporaryDirectory: string): Pr
   // The emulator does not watch a path that contains a dot directory, so it reads the bundle through a link.
   const functionsLink = path.join(temporaryDirectory, "functions");
   await symlink(path.join(RUNTIME_DIRECTORY, "functions"), functionsLink, "junction");
+  // The CLI resolves firebase-functions from the link's path, and without it finds no Firestore trigger.
+  await symlink(
+    path.join(ROOT_DIRECTORY, "node_modules"),
+    path.join(temporaryDirectory, "node_modules"),
+    "junction",
+  );
   const config = {
     firestore: { rules: path.join(ROOT_DIRECTORY, "firestore.rules") },
     functions: { source: path.relative(RUNTIME_DIRECTORY, functionsLink) },
