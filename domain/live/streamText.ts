@@ -1,5 +1,6 @@
 import type { Language, Translatable } from "../languages";
 
+// firestore.rules repeats these limits.
 export const MAX_CAPTION_LENGTH = 300;
 export const MAX_CAPTION_DURATION_MS = 30_000;
 export const MAX_CHAT_LINE_LENGTH = 300;

@@ -1,10 +1,11 @@
 import { AppError, toListingRef, type InventoryItem, type PinnedItem } from "@hatchport/domain";
 
-import { decodeSnapshot, getDatabase } from "../common/firestore";
+import { decodeSnapshot } from "../common/firestore";
+import { getItemRef } from "../inventory/references";
 import { updateAsHost } from "./updateLiveStream";
 
 async function readPinnedItem(hostId: string, itemId: string): Promise<PinnedItem> {
-  const item = decodeSnapshot<InventoryItem>(await getDatabase().doc(`inventory/${itemId}`).get());
+  const item = decodeSnapshot<InventoryItem>(await getItemRef(itemId).get());
   if (item?.ownerId !== hostId || item.isDeleted) {
     throw new AppError("notFound", `hostId=${hostId} owns no item with itemId=${itemId}`);
   }

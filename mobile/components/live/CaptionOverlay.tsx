@@ -19,7 +19,7 @@ export function CaptionOverlay({ caption, speakerName, showOriginal }: CaptionOv
   const status = showOriginal ? "notNeeded" : getTranslationStatus(toTranslatable(caption), language);
   const notes = [speakerName, status === "failed" && t("translation.unavailable")].filter(Boolean);
   return (
-    <View className="max-w-full self-center rounded-input bg-black/75 px-3 py-1.5">
+    <View className="max-w-full self-center rounded-input bg-black/90 px-3 py-1.5">
       {notes.length > 0 && (
         <Text variant="caption" color="on-stage-muted" numberOfLines={1} className="text-center">
           {notes.join(" · ")}

@@ -1,4 +1,5 @@
 import type { Stream } from "@hatchport/domain";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -17,8 +18,15 @@ export function LiveCaptions({
   const { userId } = useSession();
   const captions = useVisibleCaptions(stream.id);
   const hasGuests = stream.stageUserIds.length > 1;
+  // In thirds, captions at the bottom would hide the guests' small tiles.
+  const hasGuestRow = hasGuests && stream.layout === "thirds";
   return (
-    <View className="pointer-events-none absolute inset-x-3 bottom-10 gap-1">
+    <View
+      className={clsx(
+        "pointer-events-none absolute inset-x-3 gap-1 pb-2",
+        hasGuestRow ? "bottom-1/3" : "bottom-0",
+      )}
+    >
       {captions.map((caption) => (
         <CaptionOverlay
           key={caption.id}

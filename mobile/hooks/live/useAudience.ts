@@ -52,6 +52,10 @@ export function useRequestSeat(streamId: string): Mutation {
   return useSessionMutation((session) => requestSeat(session, streamId, profile));
 }
 
+/** The request is also withdrawn when the component unmounts, so that the host is not asked for someone who left. */
 export function useWithdrawSeatRequest(streamId: string): Mutation {
-  return useSessionMutation((session) => withdrawSeatRequest(session, streamId));
+  const session = useSession();
+  // The rules keep a declined request for a minute, so a refusal is expected here.
+  useEffect(() => () => void withdrawSeatRequest(session, streamId).catch(() => {}), [session, streamId]);
+  return useSessionMutation(() => withdrawSeatRequest(session, streamId));
 }

@@ -1,15 +1,14 @@
 import { getSpokenLanguage, LANGUAGES, type Stream } from "@hatchport/domain";
 import { useCallback, useEffect, useState } from "react";
 
-import { startCaptioner } from "@/services/live/captioner";
+import { startCaptioner, type CaptionFailure } from "@/services/live/captioner";
 import { sendCaption } from "@/services/live/captionService";
 import type { SpeechSegment } from "@/services/live/transcriptSegmenter";
-import type { SpeechFailure } from "@/types/speechRecognizer";
 
 import { usePorts, useProfile, useSession } from "../useAppContext";
 
 export interface SpeechCaptions {
-  failure?: SpeechFailure;
+  failure?: CaptionFailure;
   retry(): void;
   sendText(text: string): void;
 }
@@ -19,7 +18,7 @@ export function useSpeechCaptions(stream: Stream): SpeechCaptions {
   const session = useSession();
   const { speechRecognizer } = usePorts();
   const language = getSpokenLanguage(stream, useProfile());
-  const [failure, setFailure] = useState<SpeechFailure>();
+  const [failure, setFailure] = useState<CaptionFailure>();
   const [attemptCount, setAttemptCount] = useState(0);
 
   const sendSegment = useCallback(

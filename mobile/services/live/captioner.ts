@@ -4,11 +4,15 @@ import { getBackoffDelayMs } from "../sync/backoff";
 import { TranscriptSegmenter, type SpeechSegment } from "./transcriptSegmenter";
 
 const RESTART_DELAY_MS = 200;
+export const FIRST_RESULT_TIMEOUT_MS = 45_000;
+
+/** `noSpeech` covers Android, which can feed the recognizer silence while the stream holds the microphone. */
+export type CaptionFailure = SpeechFailure | "noSpeech";
 
 export interface CaptionerListener {
   onSegment(segment: SpeechSegment): void;
   /** Reports why there are no captions, or undefined once speech is recognized again. */
-  onFailureChange(failure: SpeechFailure | undefined): void;
+  onFailureChange(failure: CaptionFailure | undefined): void;
 }
 
 /** Turns speech into caption segments and restarts a recognizer that stops. Returns the function that stops it. */
@@ -18,20 +22,26 @@ export function startCaptioner(
   listener: CaptionerListener,
 ): () => void {
   const segmenter = new TranscriptSegmenter(listener.onSegment);
+  const firstResultTimer = setTimeout(() => listener.onFailureChange("noSpeech"), FIRST_RESULT_TIMEOUT_MS);
   let failureCount = 0;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let stopRecognition: () => void;
+
+  function reportStatus(failure: SpeechFailure | undefined): void {
+    clearTimeout(firstResultTimer);
+    listener.onFailureChange(failure);
+  }
 
   function startRecognition(): void {
     stopRecognition = recognizer.start(locale, {
       onResult(result) {
         failureCount = 0;
-        listener.onFailureChange(undefined);
+        reportStatus(undefined);
         segmenter.addResult(result);
       },
       onEnd(failure) {
         segmenter.endUtterance();
-        listener.onFailureChange(failure);
+        if (failure) reportStatus(failure);
         if (failure === "denied" || failure === "unavailable") return;
         restartTimer = setTimeout(
           startRecognition,
@@ -43,6 +53,7 @@ export function startCaptioner(
 
   startRecognition();
   return () => {
+    clearTimeout(firstResultTimer);
     clearTimeout(restartTimer);
     stopRecognition();
     segmenter.endUtterance();

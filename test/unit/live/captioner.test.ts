@@ -2,7 +2,7 @@ import { MAX_CAPTION_LENGTH } from "@hatchport/domain";
 import fc from "fast-check";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 
-import { startCaptioner } from "@/services/live/captioner";
+import { FIRST_RESULT_TIMEOUT_MS, startCaptioner, type CaptionFailure } from "@/services/live/captioner";
 import { SPEECH_PAUSE_MS, type SpeechSegment } from "@/services/live/transcriptSegmenter";
 import type { SpeechFailure, SpeechListener } from "@/types/speechRecognizer";
 
@@ -12,7 +12,7 @@ const WORD_DURATION_MS = 400;
 function setUpCaptioner() {
   const sessions: SpeechListener[] = [];
   const segments: SpeechSegment[] = [];
-  const failures: (SpeechFailure | undefined)[] = [];
+  const failures: (CaptionFailure | undefined)[] = [];
   const stopRecognition = vi.fn();
   const recognizer = {
     start(_locale: string, listener: SpeechListener) {
@@ -146,6 +146,12 @@ describe("a recognizer that stops by itself", () => {
     expect(failures).toEqual([failure]);
     expect(sessions).toHaveLength(1);
   });
+});
+
+test("a recognizer that receives only silence is reported", () => {
+  const { failures } = setUpCaptioner();
+  vi.advanceTimersByTime(FIRST_RESULT_TIMEOUT_MS);
+  expect(failures).toEqual(["noSpeech"]);
 });
 
 test("stopping the captioner stops recognition and cancels a restart", () => {
