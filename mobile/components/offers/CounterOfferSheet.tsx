@@ -2,6 +2,7 @@ import { getCounterpartId, type Deal } from "@hatchport/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useDealContext } from "@/hooks/deals/useDealContext";
 import { createCounterOfferValues } from "@/hooks/offers/offerFormValues";
 import { useOfferForm } from "@/hooks/offers/useOfferForm";
 import { useProfile } from "@/hooks/useAppContext";
@@ -15,7 +16,10 @@ export function CounterOfferSheet({ deal, onClose }: { deal: Deal; onClose(): vo
   const profile = useProfile();
   const [initialValues] = useState(() => createCounterOfferValues(profile, deal));
   const form = useOfferForm(initialValues);
-  const type = deal.currentOfferState === "open" ? "counterOffer" : "renewOffer";
+  const latestDeal = useDealContext().deal;
+  // If the offer is withdrawn while this form is open, the typed terms are sent as a new offer.
+  const { currentOfferState } = latestDeal.currentOfferId === deal.currentOfferId ? latestDeal : deal;
+  const type = currentOfferState === "open" ? "counterOffer" : "renewOffer";
   return (
     <OfferFormSheet
       title={t(type === "counterOffer" ? "dealEvents.offerCountered" : "dealEvents.offerMade")}

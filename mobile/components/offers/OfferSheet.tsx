@@ -1,5 +1,5 @@
 import type { InventoryItem, ListingRef } from "@hatchport/domain";
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DealCommandInput } from "@/hooks/deals/useDealCommand";
@@ -9,7 +9,6 @@ import { useOfferForm } from "@/hooks/offers/useOfferForm";
 import { useProfile } from "@/hooks/useAppContext";
 import { showToast } from "@/hooks/useOverlays";
 
-import { ListedItemLoader } from "./form/ListedItemLoader";
 import { OfferFields } from "./form/OfferFields";
 import { OfferFormSheet } from "./form/OfferFormSheet";
 
@@ -17,6 +16,7 @@ interface OfferSheetProps {
   otherUserId: string;
   /** The initial lines. All must belong to the same one of the two parties. */
   items?: InventoryItem[];
+  /** A marketplace listing, which becomes a free-text line. */
   listing?: ListingRef;
   /** Called after `onClose`. */
   onSent?(dealId: string): void;
@@ -35,15 +35,6 @@ export function OfferSheet({
   const profile = useProfile();
   const [initialValues] = useState(() => createNewOfferValues(profile, items, listing));
   const form = useOfferForm(initialValues);
-  const [loadingItemId, setLoadingItemId] = useState(items.length === 0 ? listing?.itemId : undefined);
-
-  const handleItemLoad = useCallback(
-    (item: InventoryItem) => {
-      form.reset(createNewOfferValues(profile, [item]));
-      setLoadingItemId(undefined);
-    },
-    [form, profile],
-  );
 
   function buildCommand({ role, currency, terms }: ParsedOffer): DealCommandInput {
     const [sellerId, buyerId] = role === "seller" ? [profile.id, otherUserId] : [otherUserId, profile.id];
@@ -55,15 +46,11 @@ export function OfferSheet({
       title={t("offers.title")}
       form={form}
       buildCommand={buildCommand}
-      isLoading={loadingItemId !== undefined}
+
       onSent={onSent ?? (() => showToast({ message: t("offers.sent") }))}
       onClose={onClose}
     >
-      {loadingItemId ? (
-        <ListedItemLoader itemId={loadingItemId} title={listing?.title ?? ""} onLoad={handleItemLoad} />
-      ) : (
-        <OfferFields isFirstOffer form={form} otherUserId={otherUserId} />
-      )}
+      <OfferFields isFirstOffer form={form} otherUserId={otherUserId} />
     </OfferFormSheet>
   );
 }

@@ -19,9 +19,10 @@ interface AddLineChipsProps {
   form: OfferForm;
   lines: OfferLineArray;
   otherUserId: string;
+  isFirstOffer: boolean;
 }
 
-export function AddLineChips({ form, lines, otherUserId }: AddLineChipsProps): ReactElement {
+export function AddLineChips({ form, lines, otherUserId, isFirstOffer }: AddLineChipsProps): ReactElement {
   const { t } = useTranslation();
   const { id: userId, language } = useProfile();
   const [role, currency] = useWatch({ control: form.control, name: ["role", "currency"] });
@@ -30,9 +31,13 @@ export function AddLineChips({ form, lines, otherUserId }: AddLineChipsProps): R
 
   function addItems(items: InventoryItem[]): void {
     const newItems = items.filter((item) => !lines.fields.some((line) => line.itemId === item.id));
+    const isCurrencyUnset =
+      isFirstOffer && lines.fields.length === 0 && currency === form.formState.defaultValues?.currency;
+    const offerCurrency = isCurrencyUnset ? items[0].currency : currency;
+    form.setValue("currency", offerCurrency);
     form.setValue("role", inferDealRole(items[0], userId), { shouldValidate: true });
     lines.append(
-      newItems.map((item) => createItemLine(item, currency, language)),
+      newItems.map((item) => createItemLine(item, offerCurrency, language)),
       { shouldFocus: false },
     );
   }

@@ -54,7 +54,7 @@ export function OfferFields({ form, otherUserId, isFirstOffer = false }: OfferFi
         />
       )}
       <LineList form={form} lines={lines} currency={currency} />
-      <AddLineChips form={form} lines={lines} otherUserId={otherUserId} />
+      <AddLineChips form={form} lines={lines} otherUserId={otherUserId} isFirstOffer={isFirstOffer} />
       <DepositFields form={form} />
       <TranslatedHintField
         control={control}

@@ -17,7 +17,6 @@ interface OfferFormSheetProps {
   title: string;
   form: OfferForm;
   buildCommand(offer: ParsedOffer): DealCommandInput;
-  isLoading?: boolean;
   onSent?(dealId: string): void;
   onClose(): void;
   children: ReactNode;
@@ -28,7 +27,6 @@ export function OfferFormSheet({
   title,
   form,
   buildCommand,
-  isLoading,
   onSent,
   onClose,
   children,
@@ -49,7 +47,7 @@ export function OfferFormSheet({
     }),
   );
 
-  const footer = !isLoading && (
+  const footer = (
     <>
       <ErrorNotice error={formErrorCode ?? command.error} />
       <RunningTotal control={form.control} />
