@@ -51,7 +51,7 @@ export const ItemCard = memo(function ItemCard({
   const { price, stock } = useItemTexts(item);
   const isUploading = useUploadJobs(item.id).length > 0;
   const name = item.title || item.morph;
-  const details = [item.animalId, item.hatchDate?.slice(0, 4), name && item.species];
+  const details = [item.hatchDate?.slice(0, 4), item.animalId];
   return (
     <Pressable
       testID="item-card"
@@ -82,19 +82,24 @@ export const ItemCard = memo(function ItemCard({
         <Text variant="strong" numberOfLines={2}>
           {name || item.species}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {details.filter(Boolean).join(" · ")}
-        </Text>
-        <View className="mt-auto flex-row items-center gap-1 pt-1">
-          <Text variant="strong" color={item.priceMinor > 0 ? "accent" : "muted"} className="flex-1">
-            {price}
+        {name !== "" && (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {item.species}
           </Text>
+        )}
+        <View className="flex-row items-center gap-1">
           {item.sex !== "unknown" && (
             <View role="img" aria-label={t(`inventory.sex.${item.sex}`)}>
-              <Icon icon={SEX_ICONS[item.sex]} color="muted" size={16} />
+              <Icon icon={SEX_ICONS[item.sex]} color="muted" size={14} />
             </View>
           )}
+          <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+            {details.filter(Boolean).join(" · ")}
+          </Text>
         </View>
+        <Text variant="strong" color={item.priceMinor > 0 ? "accent" : "muted"} className="mt-auto pt-0.5">
+          {price}
+        </Text>
       </View>
     </Pressable>
   );
