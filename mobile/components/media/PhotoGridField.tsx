@@ -17,7 +17,10 @@ import { PhotoViewer } from "./PhotoViewer";
 import { SourceButton } from "./SourceButton";
 
 const CELL_CLASS = "aspect-square w-1/3 p-1";
-const ADD_BUTTON_CLASS = "border-2 border-dashed border-line-strong";
+const ADD_BUTTONS = [
+  { source: "library", icon: ImagePlus, labelKey: "media.grid.add" },
+  { source: "camera", icon: Camera, labelKey: "media.camera" },
+] as const;
 
 interface PhotoGridFieldProps<Photo extends PhotoValue> extends FieldProps {
   value: Photo[];
@@ -49,6 +52,7 @@ export function PhotoGridField<Photo extends PhotoValue>({
     hasInlineError: true,
   });
   const urls = photos.map(getDisplayUrl);
+  const canAddPhotos = hasMediaStore && photos.length < maxCount;
 
   function omitPhoto(omittedIndex: number): Photo[] {
     return photos.filter((_photo, index) => index !== omittedIndex);
@@ -74,28 +78,18 @@ export function PhotoGridField<Photo extends PhotoValue>({
             />
           </View>
         ))}
-        {hasMediaStore && photos.length < maxCount && (
-          <>
-            <View className={CELL_CLASS}>
+        {canAddPhotos &&
+          ADD_BUTTONS.map(({ source, icon, labelKey }) => (
+            <View key={source} className={CELL_CLASS}>
               <SourceButton
                 picker={picker}
-                source="library"
-                icon={ImagePlus}
-                label={t("media.grid.add")}
-                className={ADD_BUTTON_CLASS}
+                source={source}
+                icon={icon}
+                label={t(labelKey)}
+                className="border-2 border-dashed border-line-strong"
               />
             </View>
-            <View className={CELL_CLASS}>
-              <SourceButton
-                picker={picker}
-                source="camera"
-                icon={Camera}
-                label={t("media.camera")}
-                className={ADD_BUTTON_CLASS}
-              />
-            </View>
-          </>
-        )}
+          ))}
       </View>
       {!hasMediaStore && <FilesUnavailableNotice />}
       <MenuSheet
