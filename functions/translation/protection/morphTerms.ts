@@ -14,7 +14,8 @@ const MAX_WORDS_PER_NAME = 4;
 function getTermKind(key: string, listingNames: ListingNames): MorphTerm["kind"] | undefined {
   if (HET_WORDS.has(key)) return "het";
   if (MORPH_MODIFIERS.has(key)) return "modifier";
-  return MORPH_NAMES.has(key) || listingNames.latinNames.has(key) ? "name" : undefined;
+  const { latinNames, latinWords } = listingNames;
+  return MORPH_NAMES.has(key) || latinNames.has(key) || latinWords.has(key) ? "name" : undefined;
 }
 
 /** Returns the longest term that starts at the first of `words`. */

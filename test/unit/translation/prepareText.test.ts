@@ -43,6 +43,8 @@ describe("morph names of shared listings", () => {
   test.each<[string, Language, string, string[]]>([
     ["Is the Night Owl still for sale?", "en", "Pastel 66% het Night Owl", ["Night Owl"]],
     ["do you have another night owl", "en", "Night Owl", ["night owl"]],
+    ["She eats during the night", "en", "Night Owl", []],
+    ["Do you have another Comet?", "en", "Sunrise Comet", ["Comet"]],
     ["How much is the sunrise?", "en", "Sunrise Pastel", ["sunrise"]],
     ["The courier leaves at sunrise", "en", "Sunrise Pastel", []],
     ["Is the banana still for sale?", "en", "Banana het Clown", ["banana"]],
