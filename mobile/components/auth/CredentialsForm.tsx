@@ -11,6 +11,8 @@ import { useAuthenticate, type AuthMode } from "@/hooks/account/useAuthActions";
 
 import { EMAIL_INPUT_PROPS } from "./emailInput";
 
+const AUTOFILL_HINTS = { signIn: "current-password", signUp: "new-password" } as const;
+
 export function CredentialsForm({ mode }: { mode: AuthMode }): ReactElement {
   const { t } = useTranslation();
   const isSignUp = mode === "signUp";
@@ -40,7 +42,7 @@ export function CredentialsForm({ mode }: { mode: AuthMode }): ReactElement {
         secureTextEntry={!isPasswordVisible}
         autoCapitalize="none"
         autoCorrect={false}
-        autoComplete={isSignUp ? "new-password" : "current-password"}
+        autoComplete={AUTOFILL_HINTS[mode]}
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
         trailing={

@@ -1,6 +1,5 @@
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
-import { Text as NativeText } from "react-native";
+import { Linking, Text as NativeText } from "react-native";
 
 import { splitLinks } from "@/utils/splitLinks";
 
@@ -12,7 +11,7 @@ export function LinkedText({ children, ...props }: TextProps & { children: strin
     <Text {...props}>
       {splitLinks(children).map(({ text, href }, index) =>
         href ? (
-          <NativeText key={index} role="link" className="underline" onPress={() => openURL(href)}>
+          <NativeText key={index} role="link" className="underline" onPress={() => Linking.openURL(href)}>
             {text}
           </NativeText>
         ) : (

@@ -13,9 +13,11 @@ export function TextInput({ className, ...props }: TextInputProps): ReactElement
   const palette = usePalette();
   return (
     <NativeTextInput
-      placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
-      className={clsx("min-w-0 flex-1 font-sans text-[16px] text-ink web:outline-none", className)}
+      className={clsx(
+        "min-w-0 flex-1 font-sans text-[16px] text-ink placeholder:text-muted web:outline-none",
+        className,
+      )}
       {...props}
     />
   );
