@@ -57,7 +57,9 @@ export function matchRows(rows: SheetRow[], storedItems: InventoryItem[], ownerI
     const candidateIds = new Map<string | undefined, string[]>();
     for (const item of liveItems) {
       const key = !matchedIds.has(item.id) && getKey(item);
-      if (key) candidateIds.set(key, [...(candidateIds.get(key) ?? []), item.id]);
+      if (!key) continue;
+      if (!candidateIds.has(key)) candidateIds.set(key, []);
+      candidateIds.get(key)?.push(item.id);
     }
     if (candidateIds.size === 0) continue;
     rows.forEach(({ item }, index) => {

@@ -1,5 +1,11 @@
 import { parseMediaUrl } from "../../media";
-import { ITEM_TEXT_LIMITS, MAX_ITEM_PHOTOS, MAX_PRIVATE_NOTE_LENGTH, NO_BREAK_SPACES, type ItemFields } from "../item";
+import {
+  ITEM_TEXT_LIMITS,
+  MAX_ITEM_PHOTOS,
+  MAX_PRIVATE_NOTE_LENGTH,
+  NO_BREAK_SPACES,
+  type ItemFields,
+} from "../item";
 import { findFlag, findSaleState, findSex, isBlankCell } from "./cellWords";
 import type { SheetOrigin } from "./columns";
 import type { DateOrder, DateReading } from "./dates";
@@ -12,7 +18,7 @@ export interface RowContext {
   origin: SheetOrigin;
   locale: string;
   ownerId?: string;
- dateOrder?: DateOrder;
+  dateOrder?: DateOrder;
   dateReadings: Map<string, DateReading[]>;
   parsePrice: PriceParser;
   /** The headers of the columns that hold plain notes. */
@@ -25,9 +31,8 @@ const URL_SEPARATOR = /[\s,;|]+(?=(?:https?|media):\/\/)|\s+/i;
 /** Private yes-or-no columns in which yes also hides the item. */
 const RESTRICTION_HEADER = /^(wholesale.?only|private)$/i;
 
-
 function readText(row: RowCells, field: Exclude<keyof typeof ITEM_TEXT_LIMITS, "url">): string | undefined {
-const text = row.getText(field)?.replace(NO_BREAK_SPACES, " ");
+  const text = row.getText(field)?.replace(NO_BREAK_SPACES, " ");
   if (text && text.length > ITEM_TEXT_LIMITS[field])
     row.reportProblem("textTooLong", row.findValueCell(field));
   return text;
@@ -43,7 +48,7 @@ function readHatchDate(row: RowCells, { dateReadings, dateOrder }: RowContext): 
   if (!cell) return undefined;
   const readings = dateReadings.get(cell.value) ?? [];
   const reading = readings.length === 1 ? readings[0] : readings.find(({ order }) => order === dateOrder);
- return reading?.date ?? row.reportProblem(readings.length === 0 ? "invalidDate" : "ambiguousDate", cell);
+  return reading?.date ?? row.reportProblem(readings.length === 0 ? "invalidDate" : "ambiguousDate", cell);
 }
 
 function readPrice(row: RowCells, { parsePrice }: RowContext): Values | undefined {
@@ -59,12 +64,10 @@ function readPrice(row: RowCells, { parsePrice }: RowContext): Values | undefine
 function readStock(row: RowCells, { locale }: RowContext): Values {
   const parseCount = (text: string): number | undefined => parseAnimalCount(text, locale);
   const count = row.parseValue("quantity", parseCount, "invalidQuantity");
-  const isGroup = row.parseValue("isGroup", findFlag, "invalidGroupFlag") === "yes";
-  const groupSize = isGroup ? count : row.parseValue("groupSize", parseCount, "invalidQuantity");
-  return {
-    quantity: isGroup && count !== 0 ? 1 : count,
-    groupSize: groupSize && groupSize > 1 ? groupSize : undefined,
-  };
+  const groupFlag = row.parseValue("isGroup", findFlag, "invalidGroupFlag");
+  if (groupFlag === "yes") return { quantity: count === 0 ? 0 : 1, groupSize: count };
+  const groupSize = row.parseValue("groupSize", parseCount, "invalidQuantity");
+  return { quantity: count, groupSize: groupFlag === "no" ? 1 : groupSize };
 }
 
 /** An item is listed only if every cell that concerns its availability agrees. An unknown word does not. */
@@ -126,7 +129,11 @@ export function readRowValues(row: RowCells, context: RowContext): Values {
     ...readAvailability(row),
   };
   if (context.origin === "morphMarket") values.morph ??= values.title;
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+  const statedValues: Values = Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== undefined),
+  );
+  const isStatedAsSingle = values.groupSize !== undefined && values.groupSize < 2;
+  return isStatedAsSingle ? { ...statedValues, groupSize: undefined } : statedValues;
 }
 
 /** Joins the private cells. Those that are not plain notes, such as a wholesale price, keep their header. */

@@ -1,6 +1,7 @@
 import type { InventoryItem } from "@hatchport/domain";
+import { useIsFocused } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { FLOATING_BUTTON_CLEARANCE, List, LoadableView, Skeleton } from "@/components/core";
@@ -30,6 +31,18 @@ function GridSkeleton(): ReactElement {
   );
 }
 
+interface GridRow {
+  id: string;
+  items: InventoryItem[];
+}
+
+/** Pairs the items, because FlashList's `numColumns` layout loops forever when its screen is hidden. */
+function buildRows(items: InventoryItem[]): GridRow[] {
+  return items.flatMap(({ id }, index) =>
+    index % 2 === 0 ? { id, items: items.slice(index, index + 2) } : [],
+  );
+}
+
 interface ItemGridProps extends Pick<ItemCardProps, "onPress" | "onLongPress"> {
   items: LocalList<InventoryItem>;
   /** Turns the cards into checkboxes. */
@@ -50,7 +63,9 @@ export function ItemGrid({
   scrollKey,
   ...cardProps
 }: ItemGridProps): ReactElement {
-  const listRef = useRef<FlashListRef<InventoryItem>>(null);
+  const listRef = useRef<FlashListRef<GridRow>>(null);
+  const isFocused = useIsFocused();
+  const rows = useMemo(() => buildRows(items.data ?? []), [items.data]);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
@@ -58,21 +73,25 @@ export function ItemGrid({
     <View className="flex-1 overflow-hidden">
       <List
         ref={listRef}
-        data={items.data}
-        numColumns={2}
+        data={rows}
         extraData={selectedItems}
-        renderItem={({ item }) => (
-          <View className="grow" style={CELL_STYLE}>
-            <ItemCard item={item} isSelected={selectedItems?.has(item.id)} {...cardProps} />
+        renderItem={({ item: row }) => (
+          <View className="flex-row">
+            {row.items.map((item, index) => (
+              <View key={index} className="w-1/2" style={CELL_STYLE}>
+                <ItemCard item={item} isSelected={selectedItems?.has(item.id)} {...cardProps} />
+              </View>
+            ))}
           </View>
         )}
-        onEndReached={items.loadMore}
+        // A covered screen has no height in a browser, so its list would always count as scrolled to the end.
+        onEndReached={isFocused ? items.loadMore : undefined}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
           <View style={{ marginHorizontal: -CONTENT_STYLE.paddingHorizontal }}>
             {header}
             <LoadableView state={items} skeleton={<GridSkeleton />}>
-              {(rows) => rows.length === 0 && emptyState}
+              {() => rows.length === 0 && emptyState}
             </LoadableView>
           </View>
         }

@@ -66,6 +66,12 @@ test("missing columns, empty cells and unreadable cells erase nothing", () => {
   expect(getOutcomes("ID,Species,Price,Hatched\nA1,Boa,,spring", items)).toEqual(["unchanged"]);
 });
 
+test("a group that is now sold by the animal loses its group size", () => {
+  const text = "ID,Species,Quantity,Is_Group\nA1,Boa,6,Yes";
+  const [{ item }] = planSheet(text.replace("Yes", "No"), importSheet(text));
+  expect(item).toMatchObject({ quantity: 6, groupSize: undefined });
+});
+
 test("photos uploaded in the app stay when the sheet's links change", () => {
   const uploadedUrl = "media://inventory/owner/photo";
   const items = importSheet(SHEET, { photos: [uploadedUrl, "https://photos.test/old.jpg"] });
