@@ -71,6 +71,8 @@ export function ClientList({
     <>
       <ClientFilters filter={filter} onChange={setFilter} />
       <List
+        // Each filter gets a new list, so that its results start at the top.
+        key={JSON.stringify(filter)}
         data={rows}
         renderItem={renderRow}
         getItemType={(row) => (isClient(row) ? "client" : "country")}

@@ -1,4 +1,5 @@
 import { getCountryName, LANGUAGES, matchLanguage, type User } from "@hatchport/domain";
+import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import Languages from "lucide-react-native/icons/languages";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -12,7 +13,7 @@ import { useLanguage } from "@/hooks/useLanguage";
 function TraitPill({ icon, label, tone }: { icon: LucideIcon; label: string; tone: Tone }): ReactElement {
   const { fillClass, color } = TONES[tone];
   return (
-    <View className={`shrink flex-row items-center gap-1.5 rounded-full px-3 py-1.5 ${fillClass}`}>
+    <View className={clsx("shrink flex-row items-center gap-1.5 rounded-full px-3 py-1.5", fillClass)}>
       <Icon icon={icon} color={color} size={14} />
       <Text variant="label" color={color} className="shrink">
         {label}

@@ -1,5 +1,5 @@
 import type { User } from "@hatchport/domain";
-import clsx from "clsx";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
