@@ -11,17 +11,23 @@ export function findScheduleError(scheduledAt: number, now: number): string | un
   return dayjs(scheduledAt).diff(now, "day") < MAX_SCHEDULE_DAYS ? undefined : "scheduleTooFar";
 }
 
+function toInstant(localDate: string, localTime: string): number {
+  return dayjs(`${localDate}T${localTime}`).valueOf();
+}
+
 /** The "Go live" form. Its output has `scheduledAt` only for a stream at a set time. */
 export const streamFormSchema = streamDetailsSchema
   .extend({ isScheduled: z.boolean(), date: z.string(), time: z.string() })
-  .transform(({ isScheduled, date, time, ...details }, context) => {
-    if (!isScheduled) return { ...details, scheduledAt: undefined };
-    const scheduledAt = dayjs(`${date}T${time}`).valueOf();
-    const message = date && time ? findScheduleError(scheduledAt, Date.now()) : "required";
+  .superRefine(({ isScheduled, date, time }, context) => {
+    if (!isScheduled) return;
+    const message = date && time ? findScheduleError(toInstant(date, time), Date.now()) : "required";
     const isTimeInvalid = date !== "" && (time === "" || dayjs().isSame(date, "day"));
     if (message) context.addIssue({ code: "custom", path: [isTimeInvalid ? "time" : "date"], message });
-    return { ...details, scheduledAt };
-  });
+  })
+  .transform(({ isScheduled, date, time, ...details }) => ({
+    ...details,
+    scheduledAt: isScheduled ? toInstant(date, time) : undefined,
+  }));
 
 export type StreamFormValues = z.input<typeof streamFormSchema>;
 export type StreamFormOutput = z.output<typeof streamFormSchema>;

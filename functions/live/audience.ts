@@ -10,8 +10,9 @@ import {
 } from "@hatchport/domain";
 import { Timestamp, type Query } from "firebase-admin/firestore";
 
-import { decodeSnapshot } from "../common/firestore";
+import { decodeSnapshot, encodeDocument } from "../common/firestore";
 import { getStreamRef } from "./references";
+import { updateLiveStream } from "./updateLiveStream";
 
 // Presence is always read outside transactions, so that no lock delays a viewer's heartbeat.
 
@@ -40,19 +41,18 @@ export async function listWatchedLanguages(streamId: string, now: number): Promi
   return LANGUAGE_CODES.filter((_language, index) => !snapshots[index].empty);
 }
 
-async function listAbsentGuestIds(stream: Stream, now: number): Promise<string[]> {
+export async function removeAbsentGuests(stream: Stream, now: number): Promise<void> {
   const guestIds = stream.stageUserIds.filter((userId) => userId !== stream.hostId);
   const presences = await Promise.all(guestIds.map((userId) => findPresence(stream.id, userId, now)));
-  return guestIds.filter((_userId, index) => !presences[index]);
+  const absentIds = guestIds.filter((_userId, index) => !presences[index]);
+  if (absentIds.length > 0) await updateLiveStream(stream.id, (current) => removeGuests(current, absentIds));
 }
 
-/** Returns the changes that free the seats of absent guests and, at most every 10 s, update the viewer count. */
-export async function getAudienceChanges(stream: Stream, now: number): Promise<Partial<Stream>> {
-  const membership = removeGuests(stream, await listAbsentGuestIds(stream, now));
-  if (now - (stream.viewerCountUpdatedAt ?? 0) < VIEWER_COUNT_INTERVAL_MS) return membership;
-
+/** Writes a changed count at most once in `VIEWER_COUNT_INTERVAL_MS`, since every viewer reads the write. */
+export async function updateViewerCount(stream: Stream, now: number): Promise<void> {
+  if (now - (stream.viewerCountUpdatedAt ?? 0) < VIEWER_COUNT_INTERVAL_MS) return;
   const { count } = (await queryPresentUsers(stream.id, now).count().get()).data();
-  const viewerCount = Math.max(0, count - membership.stageUserIds.length);
-  if (viewerCount === stream.viewerCount) return membership;
-  return { ...membership, viewerCount, viewerCountUpdatedAt: now };
+  const viewerCount = Math.max(0, count - stream.stageUserIds.length);
+  if (viewerCount === stream.viewerCount) return;
+  await getStreamRef(stream.id).update(encodeDocument({ viewerCount, viewerCountUpdatedAt: now }));
 }

@@ -12,7 +12,7 @@ import type { Query, Transaction } from "firebase-admin/firestore";
 import { getUserRef } from "../chat/references";
 import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
 import { enforceRateLimit, type RateLimit } from "../common/rateLimit";
-import { renewLease } from "./hostLease";
+import { encodeLease, getLeasesRef } from "./hostLease";
 import { getStreamRef, getStreamsRef } from "./references";
 import { appendHistoryEntry } from "./updateLiveStream";
 
@@ -108,7 +108,7 @@ export async function startStream(hostId: string, streamId: string, details: Str
     };
     writeStream(transaction, started);
     appendHistoryEntry(transaction, started, now);
-    renewLease(transaction, streamId, now);
+    transaction.set(getLeasesRef().doc(streamId), encodeLease(now));
   });
 }
 

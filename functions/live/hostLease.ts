@@ -1,5 +1,5 @@
 import { HOST_ABSENCE_TIMEOUT_MS, HOST_HEARTBEAT_INTERVAL_MS } from "@hatchport/domain";
-import type { CollectionReference, Transaction } from "firebase-admin/firestore";
+import type { CollectionReference } from "firebase-admin/firestore";
 
 import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
 
@@ -12,16 +12,16 @@ export function getLeasesRef(): CollectionReference {
   return getDatabase().collection("streamLeases");
 }
 
-export function renewLease(transaction: Transaction, streamId: string, now: number): void {
+export function encodeLease(now: number): object {
   const lease: HostLease = { expiresAt: now + HOST_HEARTBEAT_INTERVAL_MS + HOST_ABSENCE_TIMEOUT_MS };
-  transaction.set(getLeasesRef().doc(streamId), encodeDocument(lease));
+  return encodeDocument(lease);
 }
 
-export async function isLeaseExpired(
-  transaction: Transaction,
-  streamId: string,
-  now: number,
-): Promise<boolean> {
-  const lease = decodeSnapshot<HostLease>(await transaction.get(getLeasesRef().doc(streamId)));
+export async function renewLease(streamId: string, now: number): Promise<void> {
+  await getLeasesRef().doc(streamId).set(encodeLease(now));
+}
+
+export async function isLeaseExpired(streamId: string, now: number): Promise<boolean> {
+  const lease = decodeSnapshot<HostLease>(await getLeasesRef().doc(streamId).get());
   return lease !== undefined && lease.expiresAt < now;
 }

@@ -1,5 +1,10 @@
 import { AppError, type Stream } from "@hatchport/domain";
-import type { CollectionReference, DocumentReference, Transaction } from "firebase-admin/firestore";
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Transaction,
+} from "firebase-admin/firestore";
 
 import { decodeSnapshot, getDatabase } from "../common/firestore";
 
@@ -16,8 +21,12 @@ export function getStageRequestRef(streamId: string, userId: string): DocumentRe
 }
 
 /** Returns the stream, or throws `notFound`. */
-export async function readStream(transaction: Transaction, streamId: string): Promise<Stream> {
-  const stream = decodeSnapshot<Stream>(await transaction.get(getStreamRef(streamId)));
-  if (!stream) throw new AppError("notFound", `No stream with streamId=${streamId}`);
+export function decodeStream(snapshot: DocumentSnapshot): Stream {
+  const stream = decodeSnapshot<Stream>(snapshot);
+  if (!stream) throw new AppError("notFound", `No stream with streamId=${snapshot.id}`);
   return stream;
+}
+
+export async function readStream(transaction: Transaction, streamId: string): Promise<Stream> {
+  return decodeStream(await transaction.get(getStreamRef(streamId)));
 }

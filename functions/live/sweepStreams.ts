@@ -4,7 +4,7 @@ import * as logger from "firebase-functions/logger";
 import type { ServerPorts } from "../ports";
 import { getLeasesRef } from "./hostLease";
 import { getStreamsRef } from "./references";
-import { applyStreamTimeouts } from "./streamLifecycle";
+import { endStream } from "./streamLifecycle";
 
 /** How long a scheduled stream stays listed after its start time. */
 export const SCHEDULE_GRACE_PERIOD_MS = 6 * 60 * 60 * 1000;
@@ -19,7 +19,7 @@ export async function sweepStreams(ports: ServerPorts, now: number): Promise<voi
   const results = await Promise.allSettled([
     ...expiredLeases.docs.map(async (lease) => {
       const stream = await getStreamsRef().doc(lease.id).get();
-      await (stream.exists ? applyStreamTimeouts(ports, lease.id, now) : lease.ref.delete());
+      await (stream.exists ? endStream(ports, stream.get("hostId"), lease.id) : lease.ref.delete());
     }),
     // The precondition keeps a stream that its host has started since the query.
     ...overdueStreams.docs.map(({ ref, updateTime }) => ref.delete({ lastUpdateTime: updateTime })),

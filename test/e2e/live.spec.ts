@@ -1,6 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { sendChatLine } from "@/services/live/streamChatService";
+import { sendStreamCommand } from "@/services/live/streamService";
 
 import { createClient, startClient } from "../support/clients";
 import { buildLine, createDeal } from "../support/deals";
@@ -62,8 +63,13 @@ test("acceptance 11: every viewer sees the host's switch from grid to thirds wit
   hostStream,
 }) => {
   const [host, ...viewers] = [await createSpeaker(), await createTrader(), await createTrader()];
-  await openRoom(await hostStream(await startClient(host), 2), host, ...viewers);
-  for (const { page } of viewers) await expect(page.getByTestId("stage-grid")).toBeVisible();
+  const hostClient = await startClient(host);
+  const streamId = await hostStream(hostClient, 2);
+  // The emulator takes seconds to start a process for each concurrent call, such as one during a heartbeat.
+  const setGridLayout = () => sendStreamCommand(hostClient, streamId, { type: "setLayout", layout: "grid" });
+  await Promise.all(Array.from({ length: 3 }, setGridLayout));
+  await openRoom(streamId, host, ...viewers);
+  for (const { page } of viewers) await expect(page.getByTestId("stage-grid").locator("video")).toBeVisible();
 
   await host.page.getByRole("radio", { name: "Thirds" }).click();
 

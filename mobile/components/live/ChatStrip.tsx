@@ -63,7 +63,11 @@ export function ChatStrip({ stream }: { stream: Stream }): ReactElement {
         ))}
       </ScrollView>
       {selectedLine && (
-        <ChatLineSheet stream={stream} line={selectedLine} onClose={() => setSelectedLine(undefined)} />
+        <ChatLineSheet
+          stream={stream}
+          line={lines.find(({ id }) => id === selectedLine.id) ?? selectedLine}
+          onClose={() => setSelectedLine(undefined)}
+        />
       )}
     </View>
   );

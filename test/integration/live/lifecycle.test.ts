@@ -7,7 +7,7 @@ import { getLeasesRef } from "@hatchport/functions/live/hostLease";
 import { getStreamRef } from "@hatchport/functions/live/references";
 import { recordHostHeartbeat } from "@hatchport/functions/live/streamLifecycle";
 import { SCHEDULE_GRACE_PERIOD_MS } from "@hatchport/functions/live/sweepStreams";
-import { HOST_HEARTBEAT_INTERVAL_MS } from "@hatchport/domain";
+import { HOST_HEARTBEAT_INTERVAL_MS, MAX_REPLAY_DURATION_MS } from "@hatchport/domain";
 import { Timestamp } from "firebase-admin/firestore";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
@@ -127,6 +127,15 @@ describe("starting and ending", () => {
   test("a host has one live stream at a time", async () => {
     await startStream(host);
     await expect(startStream(host)).rejects.toMatchObject({ code: "alreadyLive" });
+  });
+
+  test("a stream ends at the longest length that a replay covers", async () => {
+    const streamId = await startStream(host);
+    await getStreamRef(streamId).update({
+      startedAt: Timestamp.fromMillis(Date.now() - MAX_REPLAY_DURATION_MS),
+    });
+    await sendStreamCommand(host, streamId, { type: "heartbeat" });
+    expect((await readStream(streamId)).state).toBe("ended");
   });
 
   test("ending deletes the presence and the lease", async () => {
