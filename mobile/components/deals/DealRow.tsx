@@ -19,6 +19,7 @@ export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactEle
   const formatMoney = useMoneyFormat();
   const counterpart = deal.parties[getCounterpartId(deal, userId)];
   const [firstLine, ...otherLines] = deal.items.filter((line) => !line.isCost);
+  const isOwnTurn = isWaitingOn(deal, userId);
   const nextStepKey = getNextStepKey(deal);
   return (
     <Pressable
@@ -49,11 +50,11 @@ export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactEle
             {formatRecentInstant(deal.lastEventAt, language)}
           </Text>
         </View>
-        <View className="mt-0.5 flex-row flex-wrap items-center gap-1.5">
+        <View className="mt-0.5 flex-row items-center gap-1.5">
           <DealStatusPill status={deal.status} />
-          {isWaitingOn(deal, userId) && <StatusPill tone="accent" label={t("deals.yourTurn")} />}
-          {nextStepKey && (
-            <Text variant="caption" color="muted">
+          {isOwnTurn && <StatusPill tone="accent" label={t("deals.yourTurn")} />}
+          {!isOwnTurn && nextStepKey && (
+            <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
               {t(nextStepKey)}
             </Text>
           )}

@@ -6,13 +6,15 @@ import { useDealContext } from "@/hooks/deals/useDealContext";
 
 import { ActionButton } from "./ActionButton";
 
-/** Withdrawing, or sending a second proof while one is unanswered, is possible but not the next step. */
+/** An action can be available without being the expected one, such as shipping during a weather hold. */
 function isNextStep(deal: Deal, action: DealAction): boolean {
   if (action === "uploadProof") return deal.pendingProofIds.length === 0;
+  if (action === "addShipment") return !deal.weatherHold && deal.shipDate?.isConfirmed !== false;
+  if (action === "confirmDelivery") return !deal.problem;
   return action !== "withdrawOffer" && action !== "withdrawCancel";
 }
 
-/** The first action is filled, and the others are outlined below it. */
+/** The first action is filled if it is the next step, and the others are outlined below it. */
 export function ActionButtons({ actions }: { actions: DealAction[] }): ReactElement {
   const { deal } = useDealContext();
   return (

@@ -50,7 +50,7 @@ export function PaperRow({ paper }: { paper: Paper }): ReactElement {
         </View>
         <EditButton action="updatePaper" target={{ paper }} subject={name} className="-mt-2.5" />
       </View>
-      {paper.file && <StoredFileRow url={paper.file.url} title={name} />}
+      {paper.file && <StoredFileRow url={paper.file.url} title={t("media.file")} />}
     </View>
   );
 }

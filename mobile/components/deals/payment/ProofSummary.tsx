@@ -22,7 +22,7 @@ export function ProofSummary({ proof }: { proof: PaymentProof }): ReactElement {
       <StoredFileRow
         url={proof.fileUrl}
         title={formatMoney(proof.amountMinor, proof.currency)}
-        hint={[formatCalendarDate(proof.paidOn, language), proof.reference].filter(Boolean).join(" · ")}
+        hint={[formatCalendarDate(proof.paidOn, language), proof.reference].filter(Boolean).join("\n")}
       />
       {proof.isReused && proof.uploaderId !== userId && (
         <Notice tone="danger" icon={TriangleAlert} message={t("record.reusedFile")} />

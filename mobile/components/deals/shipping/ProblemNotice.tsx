@@ -17,17 +17,37 @@ export function ProblemNotice({ problem }: { problem: DealProblem }): ReactEleme
   const title = t(`problemKinds.${problem.kind}`);
   const urls = problem.photos.map((photo) => photo.url);
   return (
-    <StatementNotice tone="danger" icon={TriangleAlert} title={title} authorId={deal.buyerId} text={problem.description}>
+    <StatementNotice
+      tone="danger"
+      icon={TriangleAlert}
+      title={t("dealEvents.problemReported")}
+      subject={title}
+      authorId={deal.buyerId}
+      text={problem.description}
+    >
       {urls.length > 0 && (
         <View className="mt-2 flex-row flex-wrap gap-2">
           {urls.map((url, index) => (
-            <Pressable key={url} role="button" aria-label={t("media.grid.photo", { position: index + 1 })} onPress={() => setViewedIndex(index)} className="active:opacity-70">
+            <Pressable
+              key={url}
+              role="button"
+              aria-label={t("media.grid.photo", { position: index + 1 })}
+              onPress={() => setViewedIndex(index)}
+              className="active:opacity-70"
+            >
               <MediaImage url={url} className="h-20 w-20 rounded-input" />
             </Pressable>
           ))}
         </View>
       )}
-      {viewedIndex !== undefined && <PhotoViewer urls={urls} initialIndex={viewedIndex} label={title} onClose={() => setViewedIndex(undefined)} />}
+      {viewedIndex !== undefined && (
+        <PhotoViewer
+          urls={urls}
+          initialIndex={viewedIndex}
+          label={title}
+          onClose={() => setViewedIndex(undefined)}
+        />
+      )}
     </StatementNotice>
   );
 }
