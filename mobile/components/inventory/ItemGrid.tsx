@@ -36,7 +36,7 @@ interface GridRow {
   items: InventoryItem[];
 }
 
-/** Pairs the items, because FlashList's `numColumns` layout loops forever when its screen is hidden. */
+/** Pairs the items, so that flexbox gives both cards of a row the same height in one layout pass. */
 function buildRows(items: InventoryItem[]): GridRow[] {
   return items.flatMap(({ id }, index) =>
     index % 2 === 0 ? { id, items: items.slice(index, index + 2) } : [],
