@@ -1,4 +1,4 @@
-import { getStockUpdates, type Deal, type DealChange } from "@hatchport/domain";
+import { getStockUpdates, type Deal, type DealChange, type StockItems } from "@hatchport/domain";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import { getMessageRef, getUserRef } from "../chat/references";
@@ -8,6 +8,11 @@ import { buildDealMessage } from "./dealMessage";
 import { readStockItems } from "./readStock";
 import { getDealCollection, getDealRef, getProofHashRef } from "./references";
 
+export interface EvaluatedChange extends DealChange {
+  /** The deal's items, if the transaction has already read them. */
+  stockItems?: StockItems;
+}
+
 function encodeFields({ id: _id, ...fields }: { id: string }): Record<string, unknown> {
   return encodeDocument(fields);
 }
@@ -15,11 +20,11 @@ function encodeFields({ id: _id, ...fields }: { id: string }): Record<string, un
 /** Reads before it writes, so it must run before any other write of the transaction. */
 async function writeStockAndTradeCounts(
   transaction: Transaction,
-  { deal, stockEffect }: DealChange,
+  { deal, stockEffect, stockItems }: EvaluatedChange,
 ): Promise<void> {
   if (!stockEffect) return;
   const [items, profiles] = await Promise.all([
-    readStockItems(transaction, deal.itemIds),
+    stockItems ?? readStockItems(transaction, deal.itemIds),
     stockEffect === "sell" ? transaction.getAll(...deal.partyIds.map(getUserRef)) : [],
   ]);
   for (const { id, ...fields } of getStockUpdates(stockEffect, deal.items, items)) {
@@ -55,13 +60,13 @@ function writeDealAndEvent(transaction: Transaction, { deal, event }: DealChange
 }
 
 /** Writes the deal, its event, the stock and the chat message. Every change to a deal goes through it. */
-export async function writeDealChange(transaction: Transaction, change: DealChange): Promise<void> {
+export async function writeDealChange(transaction: Transaction, change: EvaluatedChange): Promise<void> {
   await writeStockAndTradeCounts(transaction, change);
   writeOffersAndProofs(transaction, change);
   writeDealAndEvent(transaction, change);
 }
 
-type ChangeResult = DealChange | undefined;
+type ChangeResult = EvaluatedChange | undefined;
 
 /** Evaluates and writes a change in one transaction. */
 export function commitDealChange(

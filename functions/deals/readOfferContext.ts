@@ -25,15 +25,17 @@ export async function readOfferContext(
   lines: DealLine[],
 ): Promise<OfferContext> {
   const conversationId = getConversationId(sellerId, buyerId);
-  const [conversation, sellerProfile, buyerProfile, sellerBlock, buyerBlock, ...items] =
-    await transaction.getAll(
-      getConversationRef(conversationId),
+  const [conversation, [sellerProfile, buyerProfile, sellerBlock, buyerBlock, ...items]] = await Promise.all([
+    // A conversation is never deleted, and locking it would hold up the trigger of each chat message.
+    getConversationRef(conversationId).get(),
+    transaction.getAll(
       getUserRef(sellerId),
       getUserRef(buyerId),
       getBlockRef(sellerId, buyerId),
       getBlockRef(buyerId, sellerId),
       ...getLineItemIds(lines).map(getItemRef),
-    );
+    ),
+  ]);
   const seller = decodeSnapshot<User>(sellerProfile);
   const buyer = decodeSnapshot<User>(buyerProfile);
   if (!conversation.exists || !seller || !buyer) {

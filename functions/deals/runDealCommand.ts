@@ -5,7 +5,6 @@ import {
   getCommandFileUrls,
   getDealRole,
   type Deal,
-  type DealChange,
   type DealCommand,
   type DealCommandContext,
   type DealFile,
@@ -14,7 +13,7 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { decodeSnapshot } from "../common/firestore";
 import type { ServerMediaStore } from "../media/serverMediaStore";
-import { commitDealChange } from "./commitDealChange";
+import { commitDealChange, type EvaluatedChange } from "./commitDealChange";
 import { readDealFiles } from "./readDealFiles";
 import { readOfferContext } from "./readOfferContext";
 import { getDealCollection, getDealRef, getProofHashRef } from "./references";
@@ -33,20 +32,18 @@ export async function evaluateDealCommand(
   transaction: Transaction,
   command: DealCommand,
   request: Pick<DealCommandContext, "actorId" | "now" | "files">,
-): Promise<DealChange | undefined> {
+): Promise<EvaluatedChange | undefined> {
   const { dealId, clientId } = command;
   const { actorId, files } = request;
-  const context: DealCommandContext = {
-    ...request,
-    items: new Map(),
-    isBlocked: false,
-    isProofReused: false,
-  };
-  const [dealSnapshot, event] = await transaction.getAll(
+  const proofHashRefs = command.type === "uploadProof" ? [getProofHashRef(actorId, files[0].sha256)] : [];
+  const [dealSnapshot, event, ...proofHashes] = await transaction.getAll(
     getDealRef(dealId),
     getDealCollection(dealId, "events").doc(clientId),
+    ...proofHashRefs,
   );
   if (event.get("actorId") === actorId) return undefined;
+  const isProofReused = proofHashes.some((proofHash) => proofHash.exists);
+  const context: DealCommandContext = { ...request, isProofReused, items: new Map(), isBlocked: false };
 
   if (command.type === "createDeal") {
     assertParty(command, actorId);
@@ -63,14 +60,12 @@ export async function evaluateDealCommand(
   const deal = decodeSnapshot<Deal>(dealSnapshot);
   assertParty(deal, actorId);
   if (event.exists) throw new AppError("invalidInput", `clientId=${clientId} is already in use`);
-  if ("terms" in command || command.type === "acceptOffer") {
-    const lines = "terms" in command ? command.terms.lines : [];
-    Object.assign(context, await readOfferContext(transaction, actorId, deal, lines));
-  }
-  if (command.type === "uploadProof") {
-    context.isProofReused = (await transaction.get(getProofHashRef(actorId, files[0].sha256))).exists;
-  }
-  return applyDealCommand(deal, command, context);
+  if (!("terms" in command) && command.type !== "acceptOffer")
+    return applyDealCommand(deal, command, context);
+
+  const lines = "terms" in command ? command.terms.lines : deal.items;
+  const { items, isBlocked } = await readOfferContext(transaction, actorId, deal, lines);
+  return { ...applyDealCommand(deal, command, { ...context, items, isBlocked }), stockItems: items };
 }
 
 /** Downloads happen before the transaction, so that they hold no lock. */

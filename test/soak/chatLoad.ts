@@ -3,7 +3,8 @@ import assert from "node:assert/strict";
 import { FAILURE_TRIGGER } from "@hatchport/dev/translation";
 import fc from "fast-check";
 
-import { CONVERSATIONS, markConversationRead } from "@/services/chat/conversationService";
+import { listChats } from "@/services/chat/conversationService";
+import { recordSeenPosition } from "@/services/chat/readMarkerService";
 
 import { startClient } from "../support/clients";
 import { selectElement } from "../support/randomDealCommands";
@@ -24,7 +25,6 @@ const chatStepArbitrary = fc.noBias(
     dropsConnection: createChanceArbitrary(15),
     reconnects: createChanceArbitrary(3),
     restarts: createChanceArbitrary(20),
-    readsChat: createChanceArbitrary(4),
   }),
 );
 
@@ -34,11 +34,20 @@ async function restartClient(trader: SoakTrader) {
   trader.client = await startClient(account, { database, isOnline: connectivity.getState().isOnline });
 }
 
-async function readChat({ client, userId, readCounts }: SoakTrader, conversationId: string) {
-  const conversation = await client.store.getDocument(CONVERSATIONS, conversationId);
-  if (!conversation) return;
-  await markConversationRead(client, conversation);
-  readCounts.set(conversationId, conversation.receivedCounts[userId]);
+/** Reads one chat offline, and stays offline. Call it while no message is in flight, so that the count is known. */
+export async function readChatOffline(
+  { client, userId, conversationIds, readCounts }: SoakTrader,
+  chatIndex: number,
+) {
+  const conversationId = selectElement(conversationIds, chatIndex);
+  const findChat = async () =>
+    (await listChats(client, "", conversationIds.length)).find(({ id }) => id === conversationId);
+  const chat = await findChat();
+  if (!chat) return;
+  await client.setOnline(false);
+  await recordSeenPosition(client, conversationId, chat.lastMessageAt);
+  await retryUntilSuccess(async () => assert.equal((await findChat())?.unreadCount, 0));
+  readCounts.set(conversationId, chat.receivedCounts[userId]);
 }
 
 /** Sends one trader's messages, while their connection drops and their app restarts. They end online. */
@@ -66,7 +75,6 @@ export async function runChatLoad(
     );
     sentBodies.push(body);
     if (step.failsTranslation) faults.translatorFailures++;
-    if (step.readsChat) await readChat(trader, conversationId);
 
     if (isOnline() && step.dropsConnection) {
       await trader.client.setOnline(false);

@@ -67,7 +67,7 @@ function readStoredDeal(trader: SoakTrader, dealId: string, updatedAt: number) {
   });
 }
 
-/** Opens a deal and sends random available commands, mostly by the party whose turn it is. */
+/** Opens a deal and alternates between its next main step and a random available command. */
 export async function runDealLoad(
   seller: SoakTrader,
   buyer: SoakTrader,
@@ -102,12 +102,13 @@ export async function runDealLoad(
   const acceptedIds = [dealId];
   for (const [index, choice] of choices.entries()) {
     const serverDeal = await readDeal(dealId);
-    const waitingParties = [seller, buyer].filter(({ userId }) => isWaitingOn(serverDeal, userId));
-    const actor = selectElement([seller, buyer, ...waitingParties, ...waitingParties], choice.actorIndex);
+    const waitingParty = [seller, buyer].find(({ userId }) => isWaitingOn(serverDeal, userId));
+    const isMainStep = waitingParty !== undefined && index % 2 === 0;
+    const actor = isMainStep ? waitingParty : selectElement([seller, buyer], choice.actorIndex);
     const deal = await readStoredDeal(actor, dealId, serverDeal.updatedAt);
     // Putting a deal aside writes no event to compare with `acceptedIds`.
     const actions = getAvailableActions(deal, actor.userId).filter((action) => action !== "archiveDeal");
-    const action = selectWeightedAction(actions, choice.actionIndex);
+    const action = isMainStep ? actions[0] : selectWeightedAction(actions, choice.actionIndex);
     if (!action) continue;
 
     const clientId = randomUUID();

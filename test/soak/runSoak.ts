@@ -1,8 +1,8 @@
 import { selectElement } from "../support/randomDealCommands";
-import { runChatLoad } from "./chatLoad";
+import { readChatOffline, runChatLoad } from "./chatLoad";
 import { runDealLoad, type SoakDeal } from "./dealLoad";
 import { retryUntilSuccess } from "./retryUntilSuccess";
-import { repeatTriggers, restartFunctions } from "./serverFaults";
+import { redeliverDroppedTriggers, repeatTriggers, restartFunctions } from "./serverFaults";
 import { createTraders, selectPartner, type FaultCounts, type SoakTrader } from "./traders";
 import { verifyChats, verifyDeal, verifyHoldings } from "./verification";
 
@@ -23,6 +23,11 @@ export interface SoakOptions {
 
 /** Triggers and listeners finish after the load, so a check is repeated until it holds or times out. */
 const VERIFICATION_OPTIONS = { timeoutMs: 180_000, intervalMs: 1000 };
+
+async function redeliverAndVerifyChats(trader: SoakTrader) {
+  await Promise.all(trader.conversationIds.map(redeliverDroppedTriggers));
+  await verifyChats(trader);
+}
 
 async function verifyAllDeals(traders: SoakTrader[], soakDeals: SoakDeal[]) {
   const deals = [];
@@ -55,6 +60,7 @@ export async function runSoak(options: SoakOptions) {
   }
 
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+    await Promise.all(traders.map((trader) => readChatOffline(trader, roundIndex)));
     await Promise.all([
       ...traders.map((trader) => runChatLoad(trader, messagesPerTraderAndRound, nextSeed++, faults)),
       ...Array.from({ length: dealsPerRound }, (_value, index) =>
@@ -62,7 +68,8 @@ export async function runSoak(options: SoakOptions) {
       ),
       restartFunctions(faults),
     ]);
-    for (const trader of traders) await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
+    for (const trader of traders)
+      await retryUntilSuccess(() => redeliverAndVerifyChats(trader), VERIFICATION_OPTIONS);
     options.onRoundEnd?.(roundIndex + 1);
   }
 

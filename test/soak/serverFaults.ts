@@ -15,6 +15,7 @@ import { retryUntilSuccess } from "./retryUntilSuccess";
 import type { FaultCounts } from "./traders";
 
 const REPEATED_MESSAGE_COUNT = 5;
+const REDELIVERY_DELAY_MS = 30_000;
 const ports = createDevServerPorts();
 
 async function countFunctionLoads() {
@@ -52,4 +53,16 @@ export async function repeatTriggers(dealId: string, faults: FaultCounts) {
   const events = await readDealEvents(dealId);
   for (const event of events.toReversed()) await processDealEvent(ports, event);
   faults.repeatedTriggers += messages.length + events.length;
+}
+
+/** Deployed triggers are delivered at least once, but the emulator can drop one. This delivers the overdue ones. */
+export async function redeliverDroppedTriggers(conversationId: string) {
+  const overdueMessages = getConversationRef(conversationId)
+    .collection("messages")
+    .where("sentAt", "<", new Date(Date.now() - REDELIVERY_DELAY_MS));
+  for (const message of (await overdueMessages.get()).docs.map(decodeDocument<Message>)) {
+    if (message.isProcessed) continue;
+    console.warn(`Redelivering the trigger of messageId=${message.id}`);
+    await processMessage(ports, message);
+  }
 }

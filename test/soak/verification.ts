@@ -48,7 +48,10 @@ export async function verifyChats({ userId, client, conversationIds, sentBodies,
     }
     const chat = chats.find(({ id }) => id === conversationId);
     assert.equal(chat?.lastMessage?.id, messages.at(-1)?.id);
-    assert.equal(chat?.unreadCount ?? 0, received.length - (readCounts.get(conversationId) ?? 0));
+    const readCount = readCounts.get(conversationId) ?? 0;
+    assert.equal(chat?.unreadCount ?? 0, received.length - readCount);
+    const readMarker = await getUserRef(userId).collection("readMarkers").doc(conversationId).get();
+    assert.equal(readMarker.get("readCount") ?? 0, readCount);
   }
 }
 

@@ -1,0 +1,20 @@
+import { expect, test } from "vitest";
+
+import { runSoak } from "../soak/runSoak";
+
+const SHORT_SOAK = {
+  seed: 1,
+  traderCount: 5,
+  roundCount: 2,
+  messagesPerTraderAndRound: 15,
+  dealsPerRound: 3,
+};
+
+test("nothing is lost, doubled or reordered under every kind of fault", { timeout: 400_000 }, async () => {
+  const { messageCount, deals, faults } = await runSoak(SHORT_SOAK);
+
+  expect(messageCount).toBe(150);
+  expect(deals).toHaveLength(6);
+  expect(deals.map((deal) => deal.status)).toContain("completed");
+  expect(Object.values(faults)).not.toContain(0);
+});
