@@ -6,5 +6,8 @@ export function reuseEqualRows<Row extends { id: string }>(
   nextRows: Row[],
 ): Row[] {
   const previousById = new Map(previousRows?.map((row) => [row.id, row]));
-  return nextRows.map((row) => replaceEqualDeep(previousById.get(row.id), row));
+  const rows = nextRows.map((row) => replaceEqualDeep(previousById.get(row.id), row));
+  const isUnchanged =
+    previousRows?.length === rows.length && rows.every((row, index) => row === previousRows[index]);
+  return isUnchanged ? previousRows : rows;
 }

@@ -108,6 +108,19 @@ test("scrolling up loads the history back to the first message", async ({ create
   }).toPass({ intervals: [100], timeout: 60_000 });
 });
 
+test("the search in Chats matches the name of the other trader", async ({ createTrader }) => {
+  const trader = await createTrader();
+  await openChat(trader, await createAccount({ displayName: "Lucía Fernández" }));
+  await sendText(trader.page, "Hello");
+  await trader.page.getByRole("button", { name: "Back" }).click();
+  const searchField = trader.page.getByRole("textbox", { name: "Search chats" });
+
+  await searchField.pressSequentially("jonas");
+  await expect(trader.page.getByText("No matches")).toBeVisible();
+  await searchField.fill("FERNANDEZ");
+  await expect(trader.page.getByTestId("chat-row")).toContainText("Lucía Fernández");
+});
+
 test("a draft survives leaving the chat", async ({ createTrader }) => {
   const trader = await createTrader();
   await openChat(trader, await createAccount());

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 
@@ -12,12 +13,15 @@ function getRowId(row: { id: string }): string {
 export function List<Row extends { id: string }>(
   props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> },
 ): ReactElement {
+  // In a browser a covered screen has no height, so its list would load page after page.
+  const onEndReached = useIsFocused() ? props.onEndReached : undefined;
   return (
     <FlashList
       keyExtractor={getRowId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}
       {...props}
+      onEndReached={onEndReached}
     />
   );
 }

@@ -64,3 +64,9 @@ test("an unchanged row keeps its identity when its index moves", () => {
 
   expect(reuseEqualRows([row], [{ ...row, id: "b" }, structuredClone(row)])[1]).toBe(row);
 });
+
+test("an unchanged list keeps its identity", () => {
+  const rows = [{ id: "a" }, { id: "b" }];
+
+  expect(reuseEqualRows(rows, structuredClone(rows))).toBe(rows);
+});
