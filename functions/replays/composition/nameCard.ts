@@ -3,9 +3,11 @@ import type { SceneTile } from "./scenes";
 
 const WORD_JOINER = "\u2060";
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\u{10FFFF}A-Zmw]/u;
+/** libass cannot draw colour emoji, and would show an empty box. */
+const EMOJI_PATTERN = /[\p{Emoji_Presentation}\p{Variation_Selector}]/gu;
 
 /** Makes `text` literal in an ASS subtitle, where braces hold commands and a backslash starts an escape. */
-export function escapeSubtitleText(text: string): string {
+function escapeSubtitleText(text: string): string {
   return text
     .replace(/[\s\p{Cc}]+/gu, " ")
     .replaceAll("\\", `\\${WORD_JOINER}`)
@@ -42,12 +44,13 @@ function getCirclePath(radius: number): string {
  * Returns an ASS subtitle file that draws a disc with an initial above the name. The name reaches ffmpeg
  * only through this file, and libass finds a font for each script in it.
  */
-export function createNameCardScript({ name, width, height }: SceneTile): string {
+export function createNameCardScript({ name: displayName, width, height }: SceneTile): string {
+  const name = displayName.replace(EMOJI_PATTERN, "").trim();
   const radius = Math.round(Math.min(width, height, 560) * 0.17);
   const margin = Math.round(width * 0.06);
-  const [initial] = new Intl.Segmenter().segment(name.trim().toUpperCase());
+  const [initial] = new Intl.Segmenter().segment(name.toUpperCase());
   const discPosition = `\\an5\\pos(${width / 2},${height / 2 - radius / 2})`;
-  const nameSize = getNameFontSize(name, radius * 0.56, width - 2 * margin);
+  const nameSize = getNameFontSize(name, radius * 0.65, width - 2 * margin);
   const lines = initial
     ? [
         `{${discPosition}\\c${toSubtitleColor(COLORS.disc)}\\p1}${getCirclePath(radius)}`,

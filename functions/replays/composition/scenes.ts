@@ -20,7 +20,7 @@ export interface Scene extends Interval {
 const EMPTY_STAGE_TILE: SceneTile = { x: 0, y: 0, width: FRAME_WIDTH, height: FRAME_HEIGHT, name: "" };
 
 /** Rounds each edge to an even pixel, as 4:2:0 video requires, so that neighbours leave no gap. */
-export function toPixelTile(tile: StageTile): StageTile {
+function toPixelTile(tile: StageTile): StageTile {
   const toPixels = (fraction: number, size: number): number => 2 * Math.round((fraction * size) / 2);
   const x = toPixels(tile.x, FRAME_WIDTH);
   const y = toPixels(tile.y, FRAME_HEIGHT);

@@ -1,4 +1,5 @@
-import { needsTranslation, type Caption, type StreamHistoryEntry } from "@hatchport/domain";
+import { findStageAt, needsTranslation, type Caption, type StreamHistoryEntry } from "@hatchport/domain";
+import { clsx } from "clsx";
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,6 +30,8 @@ export function ReplayCaptions({
   const { language } = useProfile();
   const captions = useReplayCaptions(streamId, positionMs, !showOriginal);
   const hasGuests = history.some(({ stageUserIds }) => stageUserIds.length > 1);
+  const stage = findStageAt(history, positionMs);
+  const isAboveGuests = stage?.layout === "thirds" && stage.stageUserIds.length > 1;
 
   function getHeading(caption: Caption): string | undefined {
     if (captions.isTranslating && needsTranslation(caption, language)) return t("translation.pending");
@@ -39,7 +42,12 @@ export function ReplayCaptions({
 
   return (
     <>
-      <View className="pointer-events-none absolute inset-x-3 bottom-2 gap-1">
+      <View
+        className={clsx(
+          "pointer-events-none absolute inset-x-3 gap-1 pb-2",
+          isAboveGuests ? "bottom-1/3" : "bottom-0",
+        )}
+      >
         {captions.visibleCaptions.map((caption) => (
           <CaptionOverlay
             key={caption.id}
