@@ -26,7 +26,7 @@ export function LiveStreamCard({ stream }: { stream: Stream }): ReactElement {
       <View className="flex-row gap-3">
         <View className="flex-1 items-start gap-2">
           <LiveBadge viewerCount={stream.viewerCount} />
-          <Text variant="title" color="on-stage" numberOfLines={2}>
+          <Text variant="title" color="on-stage" numberOfLines={2} className="max-w-full">
             {stream.title}
           </Text>
         </View>

@@ -19,7 +19,7 @@ export function StreamSummary({ stream, status, hint }: StreamSummaryProps): Rea
     <Card>
       <View className="items-center gap-3 bg-stage px-6 py-12">
         <StatusPill tone="accent" label={status} />
-        <Text role="heading" variant="title" color="on-stage" className="text-center">
+        <Text role="heading" variant="title" color="on-stage" className="max-w-full text-center">
           {stream.title}
         </Text>
         <Text variant="detail" color="on-stage-muted" className="text-center">
