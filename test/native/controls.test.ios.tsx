@@ -10,10 +10,10 @@ describe("DateField", () => {
     fireEvent(screen.UNSAFE_getByType(DateTimePicker), "change", { type: "set" }, date);
   }
 
-  test.each([
+  test.each<["date" | "time", string, string]>([
     ["date", "2026-03-01", "2026-04-30"],
     ["time", "09:00", "23:45"],
-  ] as const)("mode=%s reports the wheel's local value after Done", (mode, value, expectedValue) => {
+  ])("mode=%s reports the wheel's local value after Done", (mode, value, expectedValue) => {
     const onChange = openDateField(mode, value);
     turnWheel(new Date(2026, 3, 30, 23, 45));
     fireEvent.press(screen.getByRole("button", { name: "Done" }));

@@ -7,6 +7,7 @@ import { CONVERSATION_ID, ENDED_STREAM, ITEM, LIVE_STREAM, PARTNER, SHIPPED_LOG 
 import { renderApp, ROUTES_DIRECTORY, type AppOptions } from "./support/renderApp";
 
 type RouteCase = [route: string, url: string, expectedTexts: string[], options?: AppOptions];
+type RenderedNode = string | { type: string; children: RenderedNode[] | null };
 
 const SIGNED_OUT: AppOptions = { account: "signedOut" };
 const WITH_STREAMS: AppOptions = { isOnline: true, streams: [LIVE_STREAM, ENDED_STREAM] };
@@ -54,10 +55,11 @@ const ROUTE_CASES: RouteCase[] = [
 ];
 
 /** A string outside `Text` is an error on a phone, and goes unnoticed in a browser. */
-function findStringsOutsideText() {
-  return screen.UNSAFE_root.findAll(({ type }) => typeof type === "string" && String(type) !== "Text")
-    .flatMap((element) => element.children)
-    .filter((child) => typeof child === "string");
+function findStringsOutsideText(nodes: RenderedNode[]): string[] {
+  return nodes.flatMap((node) => {
+    if (typeof node === "string") return [node];
+    return node.type === "Text" ? [] : findStringsOutsideText(node.children ?? []);
+  });
 }
 
 test("every route file has a case", () => {
@@ -76,6 +78,6 @@ for (const [route, url, expectedTexts, options] of ROUTE_CASES) {
       (text) => screen.queryAllByText(text, { exact: false }).length === 0,
     );
     expect(missingTexts).toEqual([]);
-    expect(findStringsOutsideText()).toEqual([]);
+    expect(findStringsOutsideText([screen.toJSON()].flat())).toEqual([]);
   });
 }
