@@ -11,7 +11,7 @@ import {
 } from "@hatchport/domain";
 import type { Transaction } from "firebase-admin/firestore";
 
-import { decodeSnapshot } from "../common/firestore";
+import { decodeSnapshot, getDatabase } from "../common/firestore";
 import type { ServerMediaStore } from "../media/serverMediaStore";
 import { commitDealChange, type EvaluatedChange } from "./commitDealChange";
 import { readDealFiles } from "./readDealFiles";
@@ -75,7 +75,11 @@ async function readCommandFiles(
   command: DealCommand,
 ): Promise<DealFile[]> {
   const urls = getCommandFileUrls(command);
-  if (urls.length > 0) assertParty(decodeSnapshot<Deal>(await getDealRef(command.dealId).get()), actorId);
+  if (urls.length === 0) return [];
+  const [snapshot] = await getDatabase().getAll(getDealRef(command.dealId), {
+    fieldMask: ["sellerId", "buyerId"],
+  });
+  assertParty(decodeSnapshot<Parties>(snapshot), actorId);
   return readDealFiles(mediaStore, command.dealId, actorId, urls);
 }
 

@@ -19,7 +19,9 @@ const SERVER_DOCUMENTS = { "users/buyer/proofHashes/hash": {}, "accountDeletions
 beforeEach(() => seedDocuments({ ...SHARED_DOCUMENTS, ...SERVER_DOCUMENTS }));
 
 describe.each(Object.entries(SHARED_DOCUMENTS))("%s", (path, data) => {
-  test.each(PARTY_IDS)("the %s reads it", (userId) => assertSucceeds(getDoc(getRefAs(userId, path))));
+  test.each(PARTY_IDS)("the %s reads it", async (userId) => {
+    await assertSucceeds(getDoc(getRefAs(userId, path)));
+  });
 
   test.each(["outsider", SIGNED_OUT])("userId=%s cannot read it", (userId) =>
     assertFails(getDoc(getRefAs(userId, path))),
