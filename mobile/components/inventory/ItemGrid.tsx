@@ -1,5 +1,4 @@
 import type { InventoryItem } from "@hatchport/domain";
-import { useIsFocused } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { View } from "react-native";
@@ -64,7 +63,6 @@ export function ItemGrid({
   ...cardProps
 }: ItemGridProps): ReactElement {
   const listRef = useRef<FlashListRef<GridRow>>(null);
-  const isFocused = useIsFocused();
   const rows = useMemo(() => buildRows(items.data ?? []), [items.data]);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -84,8 +82,7 @@ export function ItemGrid({
             ))}
           </View>
         )}
-        // A covered screen has no height in a browser, so its list would always count as scrolled to the end.
-        onEndReached={isFocused ? items.loadMore : undefined}
+        onEndReached={items.loadMore}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
           <View style={{ marginHorizontal: -CONTENT_STYLE.paddingHorizontal }}>
