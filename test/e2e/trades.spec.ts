@@ -36,7 +36,7 @@ test("a trade runs from listing to completion between English and German", async
     await expect(buyer.page.getByTestId("offer-changes")).toContainText("200.00 EUR→ 225.50 EUR");
     await buyerScreen.confirmAction("acceptOffer");
     for (const screen of [sellerScreen, buyerScreen]) {
-      await screen.pressButton("offers.viewDeal");
+      await screen.openDealFromCard();
       await screen.expectStatus("agreed");
     }
   });
@@ -83,7 +83,7 @@ test("cross-border trade", async ({ createTrader }) => {
 
   await test.step("the buyer accepts and says where to ship", async () => {
     await buyerScreen.confirmAction("acceptOffer");
-    for (const screen of [sellerScreen, buyerScreen]) await screen.pressButton("offers.viewDeal");
+    for (const screen of [sellerScreen, buyerScreen]) await screen.openDealFromCard();
     await buyerScreen.startAction("setDeliveryDetails");
     await buyerScreen.fillField("deals.deliveryDetails.title", "成田空港 貨物地区 3");
     await buyerScreen.submitDialog("common.save");

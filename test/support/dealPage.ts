@@ -47,6 +47,10 @@ export class DealPage {
     await this.attachFile("media.file", { name, mimeType: "application/pdf", buffer });
   }
 
+  async openDealFromCard() {
+    await this.page.getByRole("button", { name: this.t("offers.viewDeal") }).click();
+  }
+
   async startAction(action: DealAction) {
     await this.pressButton(`deals.actions.${action}`);
   }

@@ -1,5 +1,5 @@
 import type { InventoryItem, ListingRef } from "@hatchport/domain";
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DealCommandInput } from "@/hooks/deals/useDealCommand";
@@ -9,6 +9,7 @@ import { useOfferForm } from "@/hooks/offers/useOfferForm";
 import { useProfile } from "@/hooks/useAppContext";
 import { showToast } from "@/hooks/useOverlays";
 
+import { ListedItemLoader } from "./form/ListedItemLoader";
 import { OfferFields } from "./form/OfferFields";
 import { OfferFormSheet } from "./form/OfferFormSheet";
 
@@ -16,7 +17,6 @@ interface OfferSheetProps {
   otherUserId: string;
   /** The initial lines. All must belong to the same one of the two parties. */
   items?: InventoryItem[];
-  /** A marketplace listing, which becomes a free-text line. */
   listing?: ListingRef;
   /** Called after `onClose`. */
   onSent?(dealId: string): void;
@@ -35,6 +35,15 @@ export function OfferSheet({
   const profile = useProfile();
   const [initialValues] = useState(() => createNewOfferValues(profile, items, listing));
   const form = useOfferForm(initialValues);
+  const [loadingItemId, setLoadingItemId] = useState(items.length === 0 ? listing?.itemId : undefined);
+
+  const handleItemLoad = useCallback(
+    (item: InventoryItem) => {
+      form.reset(createNewOfferValues(profile, [item]));
+      setLoadingItemId(undefined);
+    },
+    [form, profile],
+  );
 
   function buildCommand({ role, currency, terms }: ParsedOffer): DealCommandInput {
     const [sellerId, buyerId] = role === "seller" ? [profile.id, otherUserId] : [otherUserId, profile.id];
@@ -46,11 +55,15 @@ export function OfferSheet({
       title={t("offers.title")}
       form={form}
       buildCommand={buildCommand}
-
+      isLoading={loadingItemId !== undefined}
       onSent={onSent ?? (() => showToast({ message: t("offers.sent") }))}
       onClose={onClose}
     >
-      <OfferFields isFirstOffer form={form} otherUserId={otherUserId} />
+      {loadingItemId ? (
+        <ListedItemLoader itemId={loadingItemId} title={listing?.title ?? ""} onLoad={handleItemLoad} />
+      ) : (
+        <OfferFields isFirstOffer form={form} otherUserId={otherUserId} />
+      )}
     </OfferFormSheet>
   );
 }

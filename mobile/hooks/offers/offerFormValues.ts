@@ -53,7 +53,7 @@ export function createNewOfferValues(
   const firstItem = items.at(0);
   const currency = firstItem?.currency ?? listing?.currency ?? getDefaultCurrency(country);
   const lines = items.map((item) => createItemLine(item, currency, language));
-  if (listing) lines.push(createListingLine(listing, currency, language));
+  if (listing?.source === "marketplace") lines.push(createListingLine(listing, currency, language));
   return {
     role: firstItem && inferDealRole(firstItem, id),
     currency,

@@ -17,6 +17,7 @@ interface OfferFormSheetProps {
   title: string;
   form: OfferForm;
   buildCommand(offer: ParsedOffer): DealCommandInput;
+  isLoading?: boolean;
   onSent?(dealId: string): void;
   onClose(): void;
   children: ReactNode;
@@ -27,6 +28,7 @@ export function OfferFormSheet({
   title,
   form,
   buildCommand,
+  isLoading,
   onSent,
   onClose,
   children,
@@ -47,7 +49,7 @@ export function OfferFormSheet({
     }),
   );
 
-  const footer = (
+  const footer = !isLoading && (
     <>
       <ErrorNotice error={formErrorCode ?? command.error} />
       <RunningTotal control={form.control} />
