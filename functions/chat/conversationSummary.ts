@@ -1,11 +1,21 @@
 import { getOtherMemberId, toMessagePreview, type Conversation, type Message } from "@hatchport/domain";
-import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
+import { FieldValue, GrpcStatus, type DocumentSnapshot } from "firebase-admin/firestore";
 
 import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
 import { getConversationRef, getMessageRef } from "./references";
+import { applyTranslation, toTranslationUpdate, type MessageTranslation } from "./translateMessage";
 
 const MAX_LISTING_MORPHS = 100;
 const MAX_ATTEMPTS = 30;
+
+interface SummaryOptions {
+  /** False while the message's translation is still running. */
+  isProcessed?: boolean;
+  /** Stored on the message in the same commit. */
+  translation?: MessageTranslation;
+  /** The conversation and the message, if the caller has read them. Stale ones cause a retry. */
+  snapshots?: DocumentSnapshot[];
+}
 
 /** Uses the order of the message query: `sentAt`, then document id. */
 function isLatestMessage(message: Message, { lastMessage, lastMessageAt }: Conversation): boolean {
@@ -34,23 +44,30 @@ function getSummaryChanges(message: Message, conversation: Conversation): Partia
 async function writeSummary(
   conversationId: string,
   messageId: string,
-  isProcessed: boolean,
+  { isProcessed = true, translation = {}, snapshots }: SummaryOptions,
 ): Promise<boolean> {
-  const [conversationSnapshot, messageSnapshot] = await getDatabase().getAll(
-    getConversationRef(conversationId),
-    getMessageRef(conversationId, messageId),
-  );
+  const [conversationSnapshot, messageSnapshot] =
+    snapshots ??
+    (await getDatabase().getAll(
+      getConversationRef(conversationId),
+      getMessageRef(conversationId, messageId),
+    ));
   const conversation = decodeSnapshot<Conversation>(conversationSnapshot);
   const message = decodeSnapshot<Message>(messageSnapshot);
   if (!conversation || !message) return false;
-  const changes = getSummaryChanges(message, conversation);
+  const changes = getSummaryChanges(applyTranslation(message, translation), conversation);
 
   const batch = getDatabase().batch();
   if (Object.keys(changes).length > 0) {
     const fields = { ...encodeDocument(changes), updatedAt: FieldValue.serverTimestamp() };
     batch.update(conversationSnapshot.ref, fields, { lastUpdateTime: conversationSnapshot.updateTime });
   }
-  batch.update(messageSnapshot.ref, isProcessed ? { isCounted: true, isProcessed } : { isCounted: true });
+  const flags = isProcessed ? { isCounted: true, isProcessed } : { isCounted: true };
+  batch.update(
+    messageSnapshot.ref,
+    { ...toTranslationUpdate(translation), ...flags },
+    { lastUpdateTime: messageSnapshot.updateTime },
+  );
   await batch.commit();
   return !message.isCounted;
 }
@@ -63,11 +80,12 @@ async function writeSummary(
 export async function updateConversationSummary(
   conversationId: string,
   messageId: string,
-  { isProcessed = true } = {},
+  options: SummaryOptions = {},
 ): Promise<boolean> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await writeSummary(conversationId, messageId, isProcessed);
+      const snapshots = attempt === 1 ? options.snapshots : undefined;
+      return await writeSummary(conversationId, messageId, { ...options, snapshots });
     } catch (error) {
       const { code } = error as { code?: GrpcStatus };
       const isConflict = code === GrpcStatus.FAILED_PRECONDITION || code === GrpcStatus.ABORTED;

@@ -15,7 +15,7 @@ import { notifyUser } from "../notifications/notifyUser";
 import type { ServerPorts } from "../ports";
 import { updateConversationSummary } from "./conversationSummary";
 import { getBlockRef, getConversationRef, getMessageRef, getUserRef } from "./references";
-import { storeTranslation } from "./storeTranslation";
+import { applyTranslation, translateMessage, type MessageTranslation } from "./translateMessage";
 
 /** How long the chat list waits for a translation or preview before it shows the original. */
 const SUMMARY_DELAY_MS = 500;
@@ -26,16 +26,16 @@ async function storeListingPreview(ports: ServerPorts, message: Message): Promis
   if (listingRef) await getMessageRef(message.conversationId, message.id).update({ listingRef });
 }
 
-/** Adds the server-written fields to a message. */
+/** Stores a listing's preview, and returns the translation that the recipient needs. */
 async function enrichMessage(
   ports: ServerPorts,
   conversation: Conversation,
   message: Message,
   recipient: User | undefined,
-): Promise<Message> {
+): Promise<MessageTranslation> {
   await storeListingPreview(ports, message);
-  if (!message.body || !recipient?.autoTranslate || message.translations[recipient.language]) return message;
-  return storeTranslation(ports.translator, conversation, message, recipient.language);
+  if (!message.body || !recipient?.autoTranslate || message.translations[recipient.language]) return {};
+  return translateMessage(ports.translator, conversation, message, recipient.language);
 }
 
 /** Translates, counts and announces a new message. Running it again counts and notifies nothing twice. */
@@ -59,12 +59,15 @@ export async function processMessage(ports: ServerPorts, created: Message): Prom
   const isSlow = await Promise.race([enrichment.then(() => false), sleep(SUMMARY_DELAY_MS, true)]);
   const wasCountedEarly =
     isSlow && (await updateConversationSummary(conversationId, id, { isProcessed: false }));
-  const preview = toMessagePreview(await enrichment);
-  const wasCounted = (await updateConversationSummary(conversationId, id)) || wasCountedEarly;
+  const translation = await enrichment;
+  const snapshots = isSlow ? undefined : [conversationSnapshot, messageSnapshot];
+  const wasCounted =
+    (await updateConversationSummary(conversationId, id, { translation, snapshots })) || wasCountedEarly;
   // An agreed deal continues despite a block, so its steps are still announced.
   const isMuted = block.exists && !message.dealEventType;
   if (!wasCounted || !recipient || isMuted) return;
 
+  const preview = toMessagePreview(applyTranslation(message, translation));
   await notifyUser(ports.notifier, recipient, (getText) => {
     const senderName = conversation.members[senderId].displayName || getText("common.deletedUser");
     return {

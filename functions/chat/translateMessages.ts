@@ -5,7 +5,7 @@ import { enforceRateLimit, type RateLimit } from "../common/rateLimit";
 import type { Translator } from "../translation";
 import { updateConversationSummary } from "./conversationSummary";
 import { getConversationRef, getMessageRef } from "./references";
-import { storeTranslation } from "./storeTranslation";
+import { applyTranslation, toTranslationUpdate, translateMessage } from "./translateMessage";
 
 export const MESSAGE_TRANSLATION_LIMIT: RateLimit = { name: "messageTranslation", maxPerHour: 3000 };
 
@@ -30,11 +30,13 @@ export async function translateMessages(
 
   await enforceRateLimit(callerId, MESSAGE_TRANSLATION_LIMIT, untranslated.length);
   const results = await Promise.all(
-    messages.map((message) =>
-      untranslated.includes(message)
-        ? storeTranslation(translator, conversation, message, language)
-        : message,
-    ),
+    messages.map(async (message) => {
+      if (!untranslated.includes(message)) return message;
+      const translation = await translateMessage(translator, conversation, message, language);
+      const update = toTranslationUpdate(translation);
+      if (Object.keys(update).length > 0) await getMessageRef(conversationId, message.id).update(update);
+      return applyTranslation(message, translation);
+    }),
   );
   const latest = untranslated.find((message) => message.id === conversation.lastMessage?.id);
   if (latest) await updateConversationSummary(conversationId, latest.id);

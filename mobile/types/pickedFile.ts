@@ -15,7 +15,8 @@ export interface PickedFile extends DeviceFile {
   /** Shown on this device only. A camera photo has none. */
   name?: string;
   byteCount: number;
-  base64: string;
+  /** Not a `Uint8Array`, whose every index React Hook Form would visit. */
+  content: ArrayBuffer;
 }
 
 /** A photo in a form: the URL of a saved one, or a newly picked one. */

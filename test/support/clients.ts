@@ -29,7 +29,7 @@ const stopFunctions = new Set<() => Promise<void>>();
 /** Runs the app's own services in Node, as one device. Passing a stopped client's `database` restarts it. */
 export async function startClient(
   account: TraderAccount,
-  { database = createMemoryDatabase(), isOnline = true } = {},
+  { database = createMemoryDatabase(), isOnline = true, ports = PORTS } = {},
 ) {
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
   const firebase = {
@@ -37,7 +37,7 @@ export async function startClient(
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app),
   };
-  connectEmulators(firebase, LOOPBACK_HOST, PORTS);
+  connectEmulators(firebase, LOOPBACK_HOST, ports);
   await signInWithEmailAndPassword(firebase.auth, account.email, SEED_PASSWORD);
 
   const connection = createUserConnection(DEV_SERVER_URL, firebase.auth);

@@ -49,6 +49,6 @@ export function createPdf(byteCount = 100): Buffer {
 }
 
 export function createPickedPhoto(id: string): PickedFile {
-  const base64 = JPEG_HEADER.toString("base64");
-  return { id, uri: `file:///${id}.jpg`, mime: "image/jpeg", byteCount: JPEG_HEADER.length, base64 };
+  const content = new Uint8Array(JPEG_HEADER).buffer;
+  return { id, uri: `file:///${id}.jpg`, mime: "image/jpeg", byteCount: JPEG_HEADER.length, content };
 }

@@ -1,11 +1,13 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import ChevronsDown from "lucide-react-native/icons/chevrons-down";
 import Languages from "lucide-react-native/icons/languages";
 import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PendingPhotos } from "@/components/attachments/PendingPhotos";
-import { EmptyState, LoadableView, Spinner } from "@/components/core";
+import { EmptyState, IconButton, LoadableView, Spinner } from "@/components/core";
+import { useBottomPinning } from "@/hooks/chat/useBottomPinning";
 import { useChatHistory } from "@/hooks/chat/useChatHistory";
 import type { ChatRow } from "@/utils/chatRows";
 
@@ -18,6 +20,17 @@ const POSITION_OPTIONS = {
   animateAutoScrollToBottom: false,
 };
 
+/** A page that is appended in the middle of the history must not scroll the list to its end. */
+const HISTORY_POSITION_OPTIONS = { ...POSITION_OPTIONS, autoscrollToBottomThreshold: undefined };
+
+function PageSpinner(): ReactElement {
+  return (
+    <View className="py-3">
+      <Spinner />
+    </View>
+  );
+}
+
 function getRowId(row: ChatRow): string {
   return row.id;
 }
@@ -29,15 +42,18 @@ function getRowType(row: ChatRow): string {
 export function MessageList({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation();
   const history = useChatHistory(conversationId);
-  const { translationQueue } = history;
+  const { translationQueue, lastQueuedId, hasNewer } = history;
   const listRef = useRef<FlashListRef<ChatRow>>(null);
 
-  const lastRow = history.data?.at(-1);
-  const lastQueuedId =
-    lastRow?.type === "message" && lastRow.message.status === "queued" ? lastRow.id : undefined;
+  // FlashList's own `scrollToEnd` runs on a timer, and throws if the list has unmounted by then.
+  const scrollToEnd = useCallback(
+    () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    [],
+  );
+  const pinningProps = useBottomPinning(scrollToEnd, !hasNewer);
   useEffect(() => {
-    if (lastQueuedId) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastQueuedId]);
+    if (lastQueuedId) scrollToEnd();
+  }, [lastQueuedId, scrollToEnd]);
 
   const renderRow = useCallback(
     ({ item }: { item: ChatRow }) =>
@@ -54,26 +70,24 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
       <LoadableView state={history}>
         {(rows) => (
           <FlashList
+            key={history.resetCount}
             ref={listRef}
             testID="message-list"
             data={rows}
             keyExtractor={getRowId}
             getItemType={getRowType}
             renderItem={renderRow}
-            maintainVisibleContentPosition={POSITION_OPTIONS}
+            maintainVisibleContentPosition={hasNewer ? HISTORY_POSITION_OPTIONS : POSITION_OPTIONS}
             onStartReached={history.loadOlder}
             onStartReachedThreshold={0.5}
+            onEndReached={history.loadNewer}
+            onEndReachedThreshold={0.5}
+            {...pinningProps}
             keyboardShouldPersistTaps="handled"
-            ListHeaderComponent={
-              history.hasOlder ? (
-                <View className="py-3">
-                  <Spinner />
-                </View>
-              ) : null
-            }
+            ListHeaderComponent={history.hasOlder ? <PageSpinner /> : null}
             ListFooterComponent={
               <View className="pb-2">
-                <PendingPhotos conversationId={conversationId} />
+                {hasNewer ? <PageSpinner /> : <PendingPhotos conversationId={conversationId} />}
               </View>
             }
             ListEmptyComponent={
@@ -82,6 +96,14 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
           />
         )}
       </LoadableView>
+      {hasNewer && (
+        <IconButton
+          icon={ChevronsDown}
+          label={t("chat.showLatest")}
+          onPress={history.showNewest}
+          className="absolute bottom-3 right-3 border border-line bg-surface shadow-lg"
+        />
+      )}
     </View>
   );
 }

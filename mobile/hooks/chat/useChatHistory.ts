@@ -14,7 +14,14 @@ export type { TranslationQueue };
 
 export interface ChatHistory extends Loadable<ChatRow[]> {
   hasOlder: boolean;
+  /** True after the user has scrolled so far back that the newest messages are unloaded. */
+  hasNewer: boolean;
+  resetCount: number;
+  /** The id of the last message that is waiting to be sent. */
+  lastQueuedId?: string;
   loadOlder(): void;
+  loadNewer(): void;
+  showNewest(): void;
   translationQueue: TranslationQueue;
 }
 
@@ -25,15 +32,32 @@ export function useChatHistory(conversationId: string): ChatHistory {
   const translationQueue = useMemo(() => new TranslationQueue(feed, language), [feed, language]);
   useEffect(() => feed.start(), [feed]);
 
-  const { messages, hasOlder, error } = useStore(feed.state);
-  useMarkAsSeen(conversationId, messages?.findLast((message) => message.status === "sent")?.sentAt);
+  const { messages, hasOlder, hasNewer, resetCount, error } = useStore(feed.state);
+  const lastSentAt = messages?.findLast((message) => message.status === "sent")?.sentAt;
+  useMarkAsSeen(conversationId, hasNewer ? undefined : lastSentAt);
   const unsent = useStore(
     session.outbox.state,
     useShallow((outbox) => outbox.messages.filter((message) => message.conversationId === conversationId)),
   );
-  const data = useMemo(
-    () => (messages || unsent.length > 0 ? buildChatRows(messages ?? [], unsent, hasOlder) : undefined),
-    [messages, unsent, hasOlder],
-  );
-  return { data, error, hasOlder, loadOlder: () => void feed.loadOlderPage(), translationQueue };
+  const lastQueuedId = unsent.findLast((message) => message.status === "queued")?.id;
+  useEffect(() => {
+    if (lastQueuedId) feed.showNewestPage();
+  }, [feed, lastQueuedId]);
+
+  const data = useMemo(() => {
+    if (!messages && unsent.length === 0) return undefined;
+    return buildChatRows(messages ?? [], hasNewer ? [] : unsent, hasOlder);
+  }, [messages, unsent, hasOlder, hasNewer]);
+  return {
+    data,
+    error,
+    hasOlder,
+    hasNewer,
+    resetCount,
+    lastQueuedId,
+    loadOlder: () => void feed.loadOlderPage(),
+    loadNewer: () => void feed.loadNewerPage(),
+    showNewest: () => feed.showNewestPage(),
+    translationQueue,
+  };
 }

@@ -27,6 +27,10 @@ const IS_NOT_BLOCKED = `NOT EXISTS (
   SELECT 1 FROM documents AS block WHERE block.collection = '${BLOCKS.name}'
   AND block.id IN (documents.data->>'$.memberIds[0]', documents.data->>'$.memberIds[1]'))`;
 
+const WITH_READ_COUNT = `json_set(data, '$.readCount', (
+  SELECT marker.data->>'readCount' FROM documents AS marker
+  WHERE marker.collection = '${READ_MARKERS.name}' AND marker.id = documents.id))`;
+
 export interface ChatSummary extends Conversation {
   unreadCount: number;
 }
@@ -34,18 +38,14 @@ export interface ChatSummary extends Conversation {
 /** Lists the conversations that have a message and are not blocked, most recent first. */
 export async function listChats(session: Session, searchText: string, limit: number): Promise<ChatSummary[]> {
   const where = `data->'lastMessage' IS NOT NULL AND ${IS_NOT_BLOCKED}`;
-  const conversations = await session.store.listDocuments(CONVERSATIONS, { where, searchText, limit });
-  const markers = await session.store.getDocuments(
-    READ_MARKERS,
-    conversations.map(({ id }) => id),
+  // One statement, because a second one would wait behind the tab bar's counts, which scan every row.
+  const rows = await session.store.listDocuments<Conversation, Conversation & { readCount: number | null }>(
+    CONVERSATIONS,
+    { select: WITH_READ_COUNT, where, searchText, limit },
   );
-  const readCounts = new Map(markers.map((marker) => [marker.id, marker.readCount]));
-  return conversations.map((conversation) => ({
+  return rows.map(({ readCount, ...conversation }) => ({
     ...conversation,
-    unreadCount: Math.max(
-      0,
-      conversation.receivedCounts[session.userId] - (readCounts.get(conversation.id) ?? 0),
-    ),
+    unreadCount: Math.max(0, conversation.receivedCounts[session.userId] - (readCount ?? 0)),
   }));
 }
 

@@ -31,5 +31,13 @@ export class TranslationQueue {
     // A message that is settled without a translation shows "Translation unavailable" and a retry.
     await this.feed.translateMessages(messageIds, this.language).catch(() => {});
     this.requests.setState(Object.fromEntries(messageIds.map((messageId) => [messageId, "settled"])));
+    this.removeUnloadedRequests();
+  }
+
+  /** Keeps `requests` as small as the feed's window. */
+  private removeUnloadedRequests(): void {
+    const loadedIds = new Set(this.feed.state.getState().messages?.map((message) => message.id));
+    const entries = Object.entries(this.requests.getState()).filter(([id]) => loadedIds.has(id));
+    this.requests.setState(Object.fromEntries(entries), true);
   }
 }

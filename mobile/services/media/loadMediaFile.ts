@@ -1,10 +1,10 @@
-import { parseMediaUrl } from "@hatchport/domain";
+import { parseMediaUrl, validateMediaFile } from "@hatchport/domain";
+import { fromByteArray } from "base64-js";
 
 import type { DeviceFile } from "@/types/mediaStore";
 
 import type { Session } from "../session";
 import { requireMediaStore } from "./requireMediaStore";
-import { UPLOAD_CONTENTS } from "./uploadJobs";
 
 /** Returns the file at a store URL, which must have been uploaded. */
 export function loadStoredFile(session: Session, url: string): Promise<DeviceFile> {
@@ -14,7 +14,8 @@ export function loadStoredFile(session: Session, url: string): Promise<DeviceFil
 /** Returns the file at a store URL for display. While its upload is pending, `uri` is a data URI. */
 export async function loadMediaFile(session: Session, url: string): Promise<DeviceFile> {
   const location = parseMediaUrl(url);
-  const pending = location && (await session.store.getDocument(UPLOAD_CONTENTS, location.path));
-  if (!pending) return loadStoredFile(session, url);
-  return { uri: `data:${pending.mime};base64,${pending.base64}`, mime: pending.mime };
+  const pendingBytes = location && (await session.store.getBlob(location.path));
+  if (!pendingBytes) return loadStoredFile(session, url);
+  const mime = validateMediaFile(pendingBytes);
+  return { uri: `data:${mime};base64,${fromByteArray(pendingBytes)}`, mime };
 }

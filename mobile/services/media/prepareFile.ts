@@ -8,7 +8,6 @@ import {
   validateMediaFile,
   type MediaType,
 } from "@hatchport/domain";
-import { fromByteArray } from "base64-js";
 import { randomUUID } from "expo-crypto";
 
 import type { PickedFile, PickerAsset } from "@/types/pickedFile";
@@ -58,6 +57,6 @@ export async function prepareFile(
     uri,
     mime,
     byteCount: bytes.length,
-    base64: fromByteArray(bytes),
+    content: new Uint8Array(bytes).buffer,
   };
 }

@@ -1,20 +1,18 @@
-import { AppError, runWithTimeout } from "@hatchport/domain";
-import { toByteArray } from "base64-js";
+import { AppError, runWithTimeout, validateMediaFile } from "@hatchport/domain";
 
 import type { Session } from "../session";
 import { requireMediaStore } from "./requireMediaStore";
 import { finishUpload } from "./uploadFinishers";
-import { removeUpload, UPLOAD_CONTENTS, UPLOAD_JOBS, type UploadJob } from "./uploadJobs";
+import { removeUpload, UPLOAD_JOBS, type UploadJob } from "./uploadJobs";
 
 const BASE_TIMEOUT_MS = 30_000;
 const MIN_BYTES_PER_MS = 10;
 
 async function uploadFile(session: Session, path: string): Promise<void> {
-  const content = await session.store.getDocument(UPLOAD_CONTENTS, path);
-  if (!content) throw new AppError("notFound", `No content is stored for path=${path}`);
-  const bytes = toByteArray(content.base64);
+  const bytes = await session.store.getBlob(path);
+  if (!bytes) throw new AppError("notFound", `No content is stored for path=${path}`);
   const timeoutMs = BASE_TIMEOUT_MS + bytes.length / MIN_BYTES_PER_MS;
-  await runWithTimeout(requireMediaStore(session).put(path, bytes, content.mime), timeoutMs);
+  await runWithTimeout(requireMediaStore(session).put(path, bytes, validateMediaFile(bytes)), timeoutMs);
 }
 
 /** Uploads a job's files and finishes it, unless the user removed it or `signal` was aborted meanwhile. */

@@ -1,4 +1,4 @@
-import type { ErrorParams, MediaType } from "@hatchport/domain";
+import type { ErrorParams } from "@hatchport/domain";
 
 import type { PickedFile } from "@/types/pickedFile";
 
@@ -25,22 +25,9 @@ export interface UploadProgress {
 export type UploadJob = UploadIdentity &
   UploadProgress & { paths: string[]; firstFile?: Pick<PickedFile, "name" | "mime">; sequence: number };
 
-interface UploadContent {
-  /** The file's path in the store. */
-  id: string;
-  mime: MediaType;
-  base64: string;
-}
-
 export const UPLOAD_JOBS: LocalCollection<UploadJob> = {
   name: "uploadJobs",
   getSortKey: (job) => job.sequence,
-};
-
-/** Separate from the jobs, so that listing jobs reads no file content. */
-export const UPLOAD_CONTENTS: LocalCollection<UploadContent> = {
-  name: "uploadContents",
-  getSortKey: () => 0,
 };
 
 /** Returns the jobs that have not finished, oldest first. */
@@ -51,9 +38,7 @@ export function listUploadJobs({ store }: Session): Promise<UploadJob[]> {
 /** Resolves once the job and its files are in SQLite. `startUploadSync` then runs it. */
 export async function enqueueUpload(session: Session, { files, ...identity }: UploadRequest): Promise<void> {
   requireMediaStore(session);
-  for (const { path, file } of files) {
-    await session.store.putDocuments(UPLOAD_CONTENTS, [{ id: path, mime: file.mime, base64: file.base64 }]);
-  }
+  for (const { path, file } of files) await session.store.setBlob(path, new Uint8Array(file.content));
   const lastJob = (await listUploadJobs(session)).at(-1);
   await session.store.putDocuments(UPLOAD_JOBS, [
     {
@@ -82,5 +67,5 @@ export function retryUpload(session: Session, jobId: string): Promise<void> {
 
 export async function removeUpload({ store }: Session, job: UploadJob): Promise<void> {
   await store.removeDocuments(UPLOAD_JOBS, [job.id]);
-  await store.removeDocuments(UPLOAD_CONTENTS, job.paths);
+  await store.removeBlobs(job.paths);
 }

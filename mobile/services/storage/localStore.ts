@@ -7,7 +7,9 @@ const SCHEMA_STATEMENTS = [
      collection TEXT NOT NULL, id TEXT NOT NULL, sort_key REAL NOT NULL, search_text TEXT NOT NULL,
      data TEXT NOT NULL, PRIMARY KEY (collection, id))`,
   "CREATE INDEX IF NOT EXISTS documents_by_sort_key ON documents (collection, sort_key, id)",
+  "CREATE INDEX IF NOT EXISTS documents_by_update ON documents (collection, data->>'updatedAt')",
   "CREATE TABLE IF NOT EXISTS key_values (key TEXT PRIMARY KEY, data TEXT NOT NULL)",
+  "CREATE TABLE IF NOT EXISTS blobs (key TEXT PRIMARY KEY, bytes BLOB NOT NULL)",
 ];
 
 /** Describes one kind of JSON document in the `documents` table. */
@@ -19,6 +21,8 @@ export interface LocalCollection<Document> {
 }
 
 export interface ListOptions {
+  /** A SQL expression for each row's JSON, to add fields to `data`. */
+  select?: string;
   /** A SQL condition on `data`, such as `data->>'status' = ?`. Values go in `parameters`. */
   where?: string;
   parameters?: SqlValue[];
@@ -50,23 +54,24 @@ export class LocalStore {
     return rows;
   }
 
-  async listDocuments<Document>(
+  async listDocuments<Document, Row = Document>(
     collection: LocalCollection<Document>,
     {
+      select = "data",
       where = "TRUE",
       parameters = [],
       searchText = "",
       orderBy = "sort_key DESC, id DESC",
       limit = -1,
     }: ListOptions = {},
-  ): Promise<Document[]> {
+  ): Promise<NoInfer<Row>[]> {
     const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
     const wordConditions = " AND instr(search_text, ?) > 0".repeat(words.length);
-    const rows = await this.executeSql<{ data: string }>(
-      `SELECT data FROM documents WHERE collection = ? AND (${where})${wordConditions} ORDER BY ${orderBy} LIMIT ?`,
+    const rows = await this.executeSql<{ json: string }>(
+      `SELECT ${select} AS json FROM documents WHERE collection = ? AND (${where})${wordConditions} ORDER BY ${orderBy} LIMIT ?`,
       [collection.name, ...parameters, ...words, limit],
     );
-    return rows.map((row) => JSON.parse(row.data));
+    return rows.map((row) => JSON.parse(row.json));
   }
 
   /** Returns those of `ids` that are stored, in no particular order. */
@@ -130,9 +135,31 @@ export class LocalStore {
     await this.executeSql("INSERT OR REPLACE INTO key_values VALUES (?, ?)", [key, JSON.stringify(value)]);
   }
 
+  async getBlob(key: string): Promise<Uint8Array | undefined> {
+    const [row] = await this.executeSql<{ bytes: Uint8Array }>("SELECT bytes FROM blobs WHERE key = ?", [
+      key,
+    ]);
+    return row?.bytes;
+  }
+
+  async setBlob(key: string, bytes: Uint8Array): Promise<void> {
+    await this.executeSql("INSERT OR REPLACE INTO blobs VALUES (?, ?)", [key, bytes]);
+  }
+
+  async removeBlobs(keys: string[]): Promise<void> {
+    await this.executeSql("DELETE FROM blobs WHERE key IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(keys),
+    ]);
+  }
+
   /** Erases everything that this account stored on the device. */
   async eraseAll(): Promise<void> {
-    for (const statement of ["DELETE FROM documents", "DELETE FROM key_values", "VACUUM"]) {
+    for (const statement of [
+      "DELETE FROM documents",
+      "DELETE FROM key_values",
+      "DELETE FROM blobs",
+      "VACUUM",
+    ]) {
       await this.executeSql(statement);
     }
   }

@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One account's SQLite database. Each statement is atomic. */
 export interface SqlDatabase {

@@ -1,6 +1,7 @@
-import { expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { MESSAGE_PAGE_SIZE, MessageFeed } from "@/services/chat/messageFeed";
+import { MAX_WINDOW_SIZE } from "@/services/chat/messageWindow";
 
 import { createChat, enqueueText, readServerMessages } from "../../support/chats";
 import { writeMessageHistory } from "../../support/messageHistory";
@@ -57,4 +58,35 @@ test("a translation on demand is shown on an older page and stored", async () =>
   const [stored] = await readServerMessages(conversationId);
   expect(stored.translations.fr).toContain("stand-in fr");
   expect(feed.state.getState().messages?.[0].translations).toEqual(stored.translations);
+});
+
+describe("after paging back further than the window holds", () => {
+  const MESSAGE_COUNT = MAX_WINDOW_SIZE + 10;
+
+  async function openOldestPage() {
+    const chat = await openFeed(MESSAGE_COUNT);
+    for (let count = 0; count < MESSAGE_COUNT; count += MESSAGE_PAGE_SIZE) await chat.feed.loadOlderPage();
+    expect(chat.getBodies()).toEqual(listBodies("Message", MAX_WINDOW_SIZE / 2));
+    return chat;
+  }
+
+  test("paging forward skips nothing and reaches a message that arrived meanwhile", async () => {
+    const { sender, conversationId, feed, getBodies } = await openOldestPage();
+    await enqueueText(sender, conversationId, "New");
+
+    for (let count = 0; count < MESSAGE_COUNT; count += MESSAGE_PAGE_SIZE) await feed.loadNewerPage();
+
+    await expect.poll(getBodies).toContain("New");
+    expect(getBodies()).toEqual([...listBodies("Message", MESSAGE_COUNT), "New"].slice(-getBodies().length));
+    expect(getBodies().length).toBeLessThanOrEqual(MAX_WINDOW_SIZE);
+  });
+
+  test("the newest page can be shown without a connection", async () => {
+    const { recipient, feed, getBodies } = await openOldestPage();
+    await recipient.setOnline(false);
+
+    feed.showNewestPage();
+
+    expect(getBodies()).toEqual(listBodies("Message", MESSAGE_COUNT).slice(-MESSAGE_PAGE_SIZE));
+  });
 });

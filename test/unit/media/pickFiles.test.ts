@@ -65,7 +65,8 @@ test.each(["library", "documents"] as const)(
 
     const { files } = await pickFiles(source, 1);
 
-    expect(files).toMatchObject([{ mime: "image/jpeg", base64: JPEG_HEADER.toString("base64") }]);
+    expect(files).toMatchObject([{ mime: "image/jpeg" }]);
+    expect(Buffer.from(files[0].content)).toEqual(JPEG_HEADER);
   },
 );
 
@@ -98,7 +99,7 @@ test("without a decoder, HEIC bytes named proof.jpg stay HEIC and lose their loc
   const { files } = await pickFiles("documents", 1);
 
   expect(files[0].mime).toBe("image/heic");
-  expect(Buffer.from(files[0].base64, "base64").includes(GPS_LATITUDE)).toBe(false);
+  expect(Buffer.from(files[0].content).includes(GPS_LATITUDE)).toBe(false);
 });
 
 test("a JPEG that cannot be decoded is refused, because it would keep its location", async () => {

@@ -5,13 +5,7 @@ import { createConnectivity } from "@/services/connectivity/connectivityStore";
 import { enqueueItemPhotos, getItemPhotoUrls, removeItemPhotos } from "@/services/media/itemPhotos";
 import { loadMediaFile } from "@/services/media/loadMediaFile";
 import { createChatPhotoUpload } from "@/services/media/photoMessage";
-import {
-  enqueueUpload,
-  listUploadJobs,
-  removeUpload,
-  retryUpload,
-  UPLOAD_CONTENTS,
-} from "@/services/media/uploadJobs";
+import { enqueueUpload, listUploadJobs, removeUpload, retryUpload } from "@/services/media/uploadJobs";
 import { startUploadSync } from "@/services/media/uploadSync";
 import type { Session } from "@/services/session";
 import { LocalStore } from "@/services/storage/localStore";
@@ -70,7 +64,7 @@ test("a finished job leaves nothing in SQLite", async () => {
   await sendPhoto("photo");
 
   expect(await listUploadJobs(session)).toEqual([]);
-  expect(await session.store.listDocuments(UPLOAD_CONTENTS)).toEqual([]);
+  expect(await session.store.executeSql("SELECT key FROM blobs")).toEqual([]);
 });
 
 test("a network failure is retried without the user", async () => {
@@ -190,7 +184,7 @@ test("an item photo can be displayed before it is uploaded", async () => {
 
   const { uri } = await loadMediaFile(session, getItemPhotoUrls(session, [photo])[0]);
 
-  expect(uri).toBe(`data:image/jpeg;base64,${photo.base64}`);
+  expect(uri).toBe(`data:image/jpeg;base64,${Buffer.from(photo.content).toString("base64")}`);
 });
 
 test("removing an item photo cancels its upload", async () => {
