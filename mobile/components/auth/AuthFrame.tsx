@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { Animated, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Text } from "@/components/core";
+import { KeyboardAvoider, Text } from "@/components/core";
 import { BrandGradient } from "@/components/shell/BrandGradient";
 import { useOscillation } from "@/hooks/useOscillation";
 
@@ -38,7 +38,7 @@ export function AuthFrame({ title, hint, children }: AuthFrameProps): ReactEleme
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 overflow-hidden">
+    <KeyboardAvoider className="flex-1 overflow-hidden">
       <BrandGradient />
       {CIRCLES.map((circle) => (
         <DriftingCircle key={circle.size} {...circle} />
@@ -72,6 +72,6 @@ export function AuthFrame({ title, hint, children }: AuthFrameProps): ReactEleme
           {children}
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

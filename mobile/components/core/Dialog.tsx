@@ -2,11 +2,12 @@ import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Modal, Platform, ScrollView, View } from "react-native";
+import { Animated, Platform, ScrollView, View } from "react-native";
 
 import type { DialogRequest } from "@/hooks/useOverlays";
 
 import { Button } from "./Button";
+import { DialogLayer } from "./DialogLayer";
 import { IconDisc } from "./Icon";
 import { Notice } from "./Notice";
 import { Text } from "./Text";
@@ -32,14 +33,13 @@ export function Dialog({
   }, [scale]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
-      <ScrollView className="bg-black/50" contentContainerClassName="grow justify-center p-gutter">
+    <DialogLayer title={title} onRequestClose={() => answer(false)}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        className="bg-black/50"
+        contentContainerClassName="grow justify-center p-gutter"
+      >
         <Animated.View style={{ transform: [{ scale }] }}>
           <View testID="dialog" className="w-full max-w-sm gap-3 self-center rounded-dialog bg-surface p-6">
             <View className="items-center">
@@ -70,6 +70,6 @@ export function Dialog({
           </View>
         </Animated.View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }

@@ -1,5 +1,7 @@
-import { useRef, type ReactElement } from "react";
-import { Platform, View } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useModalDismissal } from "@/hooks/useModalDismissal";
 
 import { ListRow, type ListRowProps } from "./ListRow";
 import { Sheet } from "./Sheet";
@@ -17,22 +19,15 @@ interface MenuSheetProps {
 
 /** A sheet of actions that closes when one is chosen. Keep it mounted while it closes. */
 export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactElement {
-  const deferredAction = useRef<MenuAction>(undefined);
+  const { runAfterDismissal, handleDismiss } = useModalDismissal();
 
   function chooseAction(action: MenuAction): void {
     sheetProps.onClose();
-    // iOS cannot present a picker or another modal until this one has been dismissed.
-    if (Platform.OS === "ios") deferredAction.current = action;
-    else action.onPress();
-  }
-
-  function runDeferredAction(): void {
-    deferredAction.current?.onPress();
-    deferredAction.current = undefined;
+    runAfterDismissal(action.onPress);
   }
 
   return (
-    <Sheet {...sheetProps} onDismiss={runDeferredAction}>
+    <Sheet {...sheetProps} onDismiss={handleDismiss}>
       <View className="-mx-4">
         {actions.map((action) => (
           <ListRow key={action.title} {...action} trailing={null} onPress={() => chooseAction(action)} />

@@ -2,12 +2,13 @@ import { clsx } from "clsx";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { navigateBack } from "@/utils/navigation";
 
 import { IconButton } from "./IconButton";
+import { KeyboardAvoider } from "./KeyboardAvoider";
 import { OfflineBanner } from "./OfflineBanner";
 import { Text } from "./Text";
 
@@ -50,7 +51,7 @@ export function Screen({
         {headerActions}
       </View>
       <OfflineBanner />
-      <KeyboardAvoidingView behavior="padding" className={clsx("flex-1", BACKGROUND_CLASSES[background])}>
+      <KeyboardAvoider className={clsx("flex-1", BACKGROUND_CLASSES[background])}>
         {layout === "form" ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-gutter">
             {children}
@@ -59,7 +60,7 @@ export function Screen({
           <View className="flex-1">{children}</View>
         )}
         {footer && <View className="gap-2 border-t border-line bg-surface px-gutter py-3">{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }

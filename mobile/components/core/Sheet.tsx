@@ -2,12 +2,13 @@ import { clsx } from "clsx";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "@/hooks/useDiscardGuard";
 
 import { IconButton } from "./IconButton";
+import { KeyboardAvoider } from "./KeyboardAvoider";
 import { OverlayHost } from "./OverlayHost";
 import { Text } from "./Text";
 
@@ -54,7 +55,7 @@ export function Sheet({
       onRequestClose={requestClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+      <KeyboardAvoider bottomInset={insets.bottom} className="flex-1 bg-black/50">
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -87,7 +88,7 @@ export function Sheet({
           )}
           {footer && <View className="gap-2 border-t border-line px-gutter py-3">{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
       {isOpen && <OverlayHost />}
     </Modal>
   );

@@ -7,5 +7,5 @@ import { usePalette } from "@/hooks/usePalette";
 
 export function Spinner({ color = "accent" }: { color?: ColorName }): ReactElement {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t("common.loading")} color={usePalette()[color]} />;
+  return <ActivityIndicator accessibilityLabel={t("common.loading")} color={usePalette()[color]} />;
 }

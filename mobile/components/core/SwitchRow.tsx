@@ -18,7 +18,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={rowProps.isDisabled}

@@ -11,6 +11,7 @@ export * from "./FloatingButton";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./InlineAction";
+export * from "./KeyboardAvoider";
 export * from "./LinkedText";
 export * from "./List";
 export * from "./ListRow";

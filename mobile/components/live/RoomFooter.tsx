@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useIsKeyboardOpen } from "@/hooks/live/useIsKeyboardOpen";
 import type { LocalMediaState } from "@/hooks/live/useLocalMedia";
+import { useIsKeyboardOpen } from "@/hooks/useIsKeyboardOpen";
 
 import { ChatComposer } from "./ChatComposer";
 import { ChatStrip } from "./ChatStrip";

@@ -2,9 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardAvoider } from "@/components/core";
 import { usePalette } from "@/hooks/usePalette";
 
 interface RoomFrameProps {
@@ -38,8 +39,7 @@ export function RoomFrame({
       <View className="absolute" style={isStageFullScreen ? StyleSheet.absoluteFill : tiledStageStyle}>
         {stage}
       </View>
-      {/* The open keyboard covers the bottom inset, so the offset takes that padding back. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} className="flex-1">
+      <KeyboardAvoider bottomInset={insets.bottom} className="flex-1">
         <View
           style={{ paddingTop: insets.top }}
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -58,7 +58,7 @@ export function RoomFrame({
           <LinearGradient colors={[clear, translucent, dark]} style={StyleSheet.absoluteFill} />
           {footer}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }

@@ -34,6 +34,12 @@ const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   },
 };
 
+/** Recognition restarts often, and on Android even a request that is already granted pauses the activity. */
+async function ensurePermission(): Promise<boolean> {
+  if ((await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted) return true;
+  return (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted;
+}
+
 function startRecognition(locale: string, listener: SpeechListener): () => void {
   let subscriptions: { remove(): void }[] = [];
   let lastFailure: SpeechFailure | undefined;
@@ -52,8 +58,7 @@ function startRecognition(locale: string, listener: SpeechListener): () => void 
   }
 
   async function beginSession(): Promise<void> {
-    const { granted } = await ExpoSpeechRecognitionModule.requestPermissionsAsync();
-    if (!granted) return endSession("denied");
+    if (!(await ensurePermission())) return endSession("denied");
     if (!ExpoSpeechRecognitionModule.isRecognitionAvailable()) return endSession("unavailable");
     if (!isActive) return;
     subscriptions = [
