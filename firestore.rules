@@ -11,6 +11,11 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    // An ID token outlives its deleted account by up to an hour.
+    function isCallerDeleted() {
+      return exists(/databases/$(database)/documents/accountDeletions/$(request.auth.uid));
+    }
+
     function isText(value, minLength, maxLength) {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
@@ -50,9 +55,8 @@ service cloud.firestore {
 
       allow get: if isSignedIn();
       allow list: if isSignedIn() && request.query.limit <= 25;
-      // An ID token outlives its deleted account by up to an hour.
       allow create: if isUser(userId)
-        && !exists(/databases/$(database)/documents/accountDeletions/$(userId))
+        && !isCallerDeleted()
         && request.resource.data.keys().hasOnly(getEditableProfileKeys().concat(['createdAt']))
         && request.resource.data.createdAt == request.time
         && isValidProfile(request.resource.data);
@@ -223,6 +227,7 @@ service cloud.firestore {
       allow create: if isUser(request.resource.data.ownerId)
         && itemId.matches('[A-Za-z0-9_-]{1,200}')
         && isIdAvailableToCaller()
+        && !isCallerDeleted()
         && request.resource.data.keys().hasOnly(getEditableItemKeys().concat(['ownerId', 'status', 'reservedQuantity']))
         && request.resource.data.status == 'available'
         && isIntegerInRange(request.resource.data.reservedQuantity, 0, 0)

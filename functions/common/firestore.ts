@@ -1,12 +1,13 @@
 import { decodeDocument } from "@hatchport/domain";
-import { getApps, initializeApp } from "firebase-admin/app";
 import { getFirestore, Timestamp, type DocumentSnapshot, type Firestore } from "firebase-admin/firestore";
+
+import { getAdminApp } from "./adminApp";
 
 let database: Firestore | undefined;
 
 export function getDatabase(): Firestore {
   if (!database) {
-    database = getFirestore(getApps()[0] ?? initializeApp());
+    database = getFirestore(getAdminApp());
     database.settings({ ignoreUndefinedProperties: true });
   }
   return database;

@@ -91,8 +91,12 @@ test("stored chats stay when Firestore reports an empty cache", async ({ createT
   await trader.page.getByRole("button", { name: "Back" }).click();
   await trader.page.getByTestId("chat-row").click();
   await expect(trader.page.getByLabel("Sent")).toBeVisible();
-
   await disconnectBackend(trader.page);
+  // Without the backend the chat opens from SQLite, which shows that the history has been stored.
+  await trader.page.getByRole("button", { name: "Back" }).click();
+  await trader.page.getByTestId("chat-row").click();
+  await expect(trader.page.getByLabel("Sent")).toBeVisible();
+
   const offlineModeLog = trader.page.waitForEvent("console", (entry) =>
     entry.text().includes("offline mode"),
   );

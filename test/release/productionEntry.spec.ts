@@ -83,6 +83,8 @@ test("two traders sign in and chat", async ({ browser }) => {
 
 for (const [portName, route, expectedText] of [
   ["Notifier", "/settings", english.settings.notificationsUnavailable],
+  ["MediaStore", "/new-item", english.errors.filesUnavailable],
+  ["StageTransport", "/go-live", english.live.unavailable.hint],
 ]) {
   test(`${route} explains the missing ${portName}`, async ({ browser }) => {
     const { page } = await signInNewTrader(browser);

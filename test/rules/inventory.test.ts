@@ -169,3 +169,8 @@ describe("private notes", () => {
     assertFails(setDoc(getRefAs(userId, NOTE_PATH), NOTE)),
   );
 });
+
+test("the token of a deleted account cannot create an item", async () => {
+  await seedDocuments({ "accountDeletions/owner": {} });
+  await assertFails(createAs("owner"));
+});
