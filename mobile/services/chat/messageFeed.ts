@@ -56,14 +56,10 @@ export class MessageFeed {
 
   start(): Unsubscribe {
     void this.restoreMessages();
-    const stopListening = listenToSnapshots(this.buildPageQuery("desc"), {
+    return listenToSnapshots(this.buildPageQuery("desc"), {
       next: (snapshot) => this.applyNewestPage(this.decodePage(snapshot).reverse()),
       error: (error) => this.state.setState({ error }),
     });
-    return () => {
-      stopListening();
-      clearTimeout(this.storeTimer);
-    };
   }
 
   async loadOlderPage(): Promise<void> {
