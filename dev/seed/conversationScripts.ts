@@ -38,7 +38,7 @@ export const CONVERSATION_SCRIPTS: ConversationScript[] = [
       ["maya", 29.1, "Hi Lucía! Which morphs do you have in mind?", "¡Hola, Lucía! ¿Qué fases tienes en mente?"],
       ["lucia", 28.8, "Un macho Lilly White y dos hembras Harlequin, de al menos 35 g.", "A Lilly White male and two Harlequin females, at least 35 g."],
       ["maya", 22, "I should have two females at that weight in a couple of months.", "Debería tener dos hembras con ese peso en un par de meses."],
-      ["lucia", 0.7, "Perfecto, no tengo prisa. Mi presupuesto es de 1.250 € con el envío.", "Perfect, I am in no hurry. My budget is 1.250 € including shipping."],
+      ["lucia", 0.7, "Perfecto, no tengo prisa. Mi presupuesto es de 950 € con el envío.", "Perfect, I am in no hurry. My budget is 950 € including shipping."],
       ["lucia", 0.6, "¿Me puedes mandar fotos de los padres?", "Can you send me photos of the parents?"],
     ],
   },

@@ -3,18 +3,10 @@ import { expect, test } from "./fixtures";
 import { randomUUID } from "node:crypto";
 
 import { PROJECT_ID } from "@hatchport/dev/addresses";
-import { SEED_PASSWORD } from "@hatchport/dev/seed/traders";
 import { LOOPBACK_HOST, PORTS } from "@hatchport/dev/stack/settings";
 
 import { createAccount } from "../support/accounts";
-
-async function signUp(page, email) {
-  await page.goto("/");
-  await page.getByRole("button", { name: "Create an account" }).click();
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(SEED_PASSWORD);
-  await page.getByRole("button", { name: "Sign up" }).click();
-}
+import { signUp } from "../support/pages";
 
 test("acceptance 1: a new account starts with empty Chats and Inventory in the chosen language", async ({
   page,

@@ -85,7 +85,7 @@ test("a party's own paper can be added and removed", async ({ createTrader }) =>
   const [seller, buyer] = [await createTrader(), await createAccount({ country: "JP" })];
   const screen = await openDeal(seller, (await createDeal(seller.id, buyer.id, { status: "agreed" })).id);
   await screen.startAction("addPaper");
-  await screen.chooseOption("paperKinds.other");
+  await screen.selectOption("dealFields.paper", "paperKinds.other");
   await screen.fillField("deals.papers.name", "Feeding record");
   await screen.submitDialog("common.save");
 

@@ -114,7 +114,7 @@ test("cross-border trade", async ({ createTrader }) => {
     await sellerScreen.submitDialog("common.save");
     await expect(buyer.page.getByTestId("paper")).toContainText(/提出済み.*E-0421\/27/);
     await buyerScreen.startAction("addPaper");
-    await buyerScreen.chooseOption("paperKinds.importPermit");
+    await buyerScreen.selectOption("dealFields.paper", "paperKinds.importPermit");
     await buyerScreen.chooseOption("dealRoles.buyer");
     await buyerScreen.submitDialog("common.save");
     await expect(seller.page.getByTestId("paper")).toContainText(["Liegt vor", "Offen"]);

@@ -37,6 +37,14 @@ export class DealPage {
     await this.getControl("radio", key, this.dialog).click();
   }
 
+  async selectOption(fieldKey: ParseKeys, optionKey: ParseKeys) {
+    const name = this.t(fieldKey);
+    await this.dialog.getByRole("button", { name }).first().click();
+    const sheet = this.page.getByRole("dialog", { name, exact: true });
+    await this.getControl("radio", optionKey, sheet).click();
+    await expect(sheet).toBeHidden();
+  }
+
   async attachFile(buttonKey: ParseKeys, file: { name: string; mimeType: string; buffer: Buffer }) {
     const fileChooser = this.page.waitForEvent("filechooser");
     await this.getControl("button", buttonKey, this.dialog).click();

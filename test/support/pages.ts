@@ -30,6 +30,14 @@ export async function signIn(page: Page, account: TraderAccount) {
   await page.getByRole("tablist").waitFor();
 }
 
+export async function signUp(page: Page, email: string) {
+  await page.goto("/");
+  await page.getByRole("button", { name: "Create an account" }).click();
+  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+  await page.getByRole("textbox", { name: "Password" }).fill(SEED_PASSWORD);
+  await page.getByRole("button", { name: "Sign up" }).click();
+}
+
 export async function sendText(page: Page, text: string) {
   await page.getByTestId("composer").fill(text);
   await page.getByTestId("composer").press("Enter");

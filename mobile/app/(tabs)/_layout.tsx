@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { TabScene } from "@/components/shell/TabScene";
 import { TopTabBar } from "@/components/shell/TopTabBar";
 import { useUnreadChatCount } from "@/hooks/chat/useConversations";
 import { useWaitingDealCount } from "@/hooks/deals/useWaitingDealCount";
@@ -16,6 +17,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       tabBar={(props) => <TopTabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: "top", sceneStyle }}
     >
       <Tabs.Screen name="index" options={{ title: t("tabs.chats"), tabBarBadge: unreadChatCount }} />

@@ -21,13 +21,27 @@ export default function DealsScreen(): ReactElement {
   const exportDeals = useExportDeals();
   return (
     <View className="flex-1">
-      <View className="mb-1 ml-gutter mr-3 mt-3 flex-row items-center">
-        <SearchField label={t("deals.list.search")} value={searchText} onChange={setSearchText} className="mr-1 flex-1" />
-        <IconButton icon={UsersRound} color="accent" label={t("clients.title")} onPress={() => router.push("/clients")} />
-        <IconButton icon={FileDown} color="accent" label={t("clients.exportDeals")} isDisabled={!hasDeals || exportDeals.isPending} onPress={exportDeals.mutate} />
+      <View className="mb-1 ml-gutter mr-2 mt-3 flex-row items-center">
+        <SearchField
+          label={t("deals.list.search")}
+          value={searchText}
+          onChange={setSearchText}
+          className="mr-1 flex-1"
+        />
+        <IconButton icon={UsersRound} label={t("clients.title")} onPress={() => router.push("/clients")} />
+        <IconButton
+          icon={FileDown}
+          label={t("clients.exportDeals")}
+          isDisabled={!hasDeals || exportDeals.isPending}
+          onPress={exportDeals.mutate}
+        />
       </View>
       <DealViewChips value={view} onChange={setView} />
-      <DealList key={view} filter={getViewFilter(view, searchText)} emptyState={searchText ? <NoMatches /> : <DealsEmptyState hasDeals={hasDeals} />} />
+      <DealList
+        key={view}
+        filter={getViewFilter(view, searchText)}
+        emptyState={searchText ? <NoMatches /> : <DealsEmptyState hasDeals={hasDeals} />}
+      />
     </View>
   );
 }

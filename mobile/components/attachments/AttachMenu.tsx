@@ -1,8 +1,8 @@
 import Camera from "lucide-react-native/icons/camera";
-import Handshake from "lucide-react-native/icons/handshake";
 import ImageIcon from "lucide-react-native/icons/image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Link from "lucide-react-native/icons/link";
+import Tag from "lucide-react-native/icons/tag";
 import Turtle from "lucide-react-native/icons/turtle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -48,7 +48,7 @@ export function AttachMenu({
     { icon: Turtle, title: t("attachments.shareItem"), onPress: onShareItem },
     { icon: Link, title: t("attachments.pasteLink"), onPress: onPasteLink },
     {
-      icon: Handshake,
+      icon: Tag,
       title: t("attachments.makeOffer"),
       hint: isOnline ? undefined : t("common.offline"),
       isDisabled: !isOnline,

@@ -1,6 +1,6 @@
 import type { ListingRef, Message } from "@hatchport/domain";
 import { clsx } from "clsx";
-import Handshake from "lucide-react-native/icons/handshake";
+import Tag from "lucide-react-native/icons/tag";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -57,7 +57,7 @@ export function ListingCard({
           <Button
             requiresConnection
             variant="text"
-            icon={Handshake}
+            icon={Tag}
             label={t("attachments.makeOffer")}
             onPress={() => requestOffer(offerSubject)}
           />

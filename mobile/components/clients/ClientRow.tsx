@@ -61,7 +61,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: Client })
         <Text
           variant="caption"
           color="secondary"
-          numberOfLines={1}
+          numberOfLines={2}
           className="mt-1 border-t border-field pt-2"
         >
           {note.text}

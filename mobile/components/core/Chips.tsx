@@ -11,11 +11,19 @@ interface ChipProps {
   isSelected: boolean;
   onPress(): void;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   /** `button` is for a chip that opens a picker. */
   role?: "radio" | "checkbox" | "button";
 }
 
-export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  trailingIcon,
+  role = "radio",
+}: ChipProps): ReactElement {
   const color = isSelected ? "on-primary" : "secondary";
   return (
     <Pressable
@@ -34,6 +42,7 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
         <Text variant="label" color={color}>
           {label}
         </Text>
+        {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
       </View>
     </Pressable>
   );

@@ -18,7 +18,7 @@ export function InlineAction({ label, onPress, icon, color = "accent" }: InlineA
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="-my-3 min-h-11 flex-row items-center gap-1 self-start active:opacity-60"
+      className="-my-3 min-h-11 min-w-11 flex-row items-center gap-1 self-start active:opacity-60"
     >
       {icon && <Icon icon={icon} color={color} size={14} />}
       <Text variant="label" color={color}>

@@ -16,6 +16,8 @@ export function TextInput({ className, ...props }: TextInputProps): ReactElement
       cursorColor={palette.accent}
       className={clsx(
         "min-w-0 flex-1 font-sans text-[16px] text-ink placeholder:text-muted web:outline-none",
+        // The compiled base styles give an empty input, and so its caret, a low-contrast grey.
+        "web:placeholder-shown:text-muted",
         className,
       )}
       {...props}

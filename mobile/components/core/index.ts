@@ -17,6 +17,7 @@ export * from "./List";
 export * from "./ListRow";
 export * from "./LoadableView";
 export * from "./MenuSheet";
+export * from "./MissingScreen";
 export * from "./Notice";
 export * from "./OfflineBanner";
 export * from "./OverlayHost";

@@ -20,7 +20,7 @@ export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactEle
   const counterpart = deal.parties[getCounterpartId(deal, userId)];
   const [firstLine, ...otherLines] = deal.items.filter((line) => !line.isCost);
   const isOwnTurn = isWaitingOn(deal, userId);
-  const nextStepKey = getNextStepKey(deal);
+  const nextStepKey = getNextStepKey(deal, userId);
   return (
     <Pressable
       role="button"
@@ -36,8 +36,8 @@ export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactEle
           </Text>
           <Text variant="strong">{formatMoney(deal.totalMinor, deal.currency)}</Text>
         </View>
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="detail" color="secondary" numberOfLines={1} className="shrink">
+        <View className="flex-row items-baseline gap-1.5">
+          <Text variant="detail" color="secondary" numberOfLines={2} className="shrink">
             {firstLine.quantity > 1 && `${firstLine.quantity} × `}
             {firstLine.description}
           </Text>
@@ -46,7 +46,7 @@ export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactEle
               +{otherLines.length}
             </Text>
           )}
-          <Text variant="caption" color="muted" className="ml-auto shrink-0">
+          <Text variant="caption" color="muted" className="ml-auto shrink-0 pl-1">
             {formatRecentInstant(deal.lastEventAt, language)}
           </Text>
         </View>

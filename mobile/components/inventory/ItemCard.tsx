@@ -83,7 +83,7 @@ export const ItemCard = memo(function ItemCard({
           {name || item.species}
         </Text>
         {name !== "" && (
-          <Text variant="caption" color="secondary" numberOfLines={1}>
+          <Text variant="caption" color="secondary" numberOfLines={2}>
             {item.species}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { getCounterpartId, type Stream } from "@hatchport/domain";
-import Handshake from "lucide-react-native/icons/handshake";
+import Tag from "lucide-react-native/icons/tag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +18,7 @@ export function OfferTray({ stream, onClose }: { stream: Stream; onClose(): void
   return (
     <Sheet isOpen title={t("live.offers.title")} onClose={onClose}>
       {deals.length === 0 && (
-        <EmptyState icon={Handshake} title={t("live.offers.emptyTitle")} hint={t("live.offers.emptyHint")} />
+        <EmptyState icon={Tag} title={t("live.offers.emptyTitle")} hint={t("live.offers.emptyHint")} />
       )}
       {deals.map((deal) => {
         const counterpart = deal.parties[getCounterpartId(deal, userId)];

@@ -1,5 +1,5 @@
 import { isWaitingOn, type Stream } from "@hatchport/domain";
-import Handshake from "lucide-react-native/icons/handshake";
+import Tag from "lucide-react-native/icons/tag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,7 +19,7 @@ export function OffersTool({ stream, onPress }: { stream: Stream; onPress(): voi
   );
   return (
     <ToolButton
-      icon={Handshake}
+      icon={Tag}
       label={t("live.offers.title")}
       badgeCount={waitingDeals.length}
       onPress={onPress}

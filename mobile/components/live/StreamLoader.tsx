@@ -3,7 +3,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, LoadableView, Screen } from "@/components/core";
+import { MissingScreen } from "@/components/core";
 import { useStream } from "@/hooks/live/useStreams";
 
 interface StreamLoaderProps {
@@ -17,18 +17,6 @@ export function StreamLoader({ streamId, children }: StreamLoaderProps): ReactEl
   const { t } = useTranslation();
   const stream = useStream(streamId);
   if (stream.data) return children(stream.data);
-  return (
-    <Screen title={t("tabs.live")} layout="list">
-      <LoadableView state={stream}>
-        {() => (
-          <EmptyState
-            icon={CalendarX}
-            tone="neutral"
-            title={t("live.missing.title")}
-            hint={t("live.missing.hint")}
-          />
-        )}
-      </LoadableView>
-    </Screen>
-  );
+  const notFound = { icon: CalendarX, title: t("live.missing.title"), hint: t("live.missing.hint") };
+  return <MissingScreen screenTitle={t("tabs.live")} state={stream} notFound={notFound} />;
 }

@@ -9,16 +9,18 @@ interface AmountFieldProps extends TextFieldProps {
   currency: string;
 }
 
-/** Holds the text as it was typed, and shows below it the amount that the text is understood as. */
+/** Holds the text as it was typed, and shows the parsed amount below it when that reads differently. */
 export function AmountField({ currency, value = "", hint, ...props }: AmountFieldProps): ReactElement {
   const language = useLanguage();
   const amountMinor = tryParseAmount(value, currency, language);
+  const parsedText = amountMinor === undefined ? undefined : formatMoney(amountMinor, currency, language);
+  const isReformatted = parsedText !== undefined && parsedText.replace(currency, "").trim() !== value;
   return (
     <TextField
       inputMode="decimal"
       autoCorrect={false}
       value={value}
-      hint={amountMinor === undefined ? hint : `= ${formatMoney(amountMinor, currency, language)}`}
+      hint={isReformatted ? `= ${parsedText}` : hint}
       trailing={
         <Text variant="label" color="muted" className="pr-3">
           {currency}

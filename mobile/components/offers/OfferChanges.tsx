@@ -75,12 +75,18 @@ export function OfferChanges(props: OfferChangesProps): ReactElement | null {
       {visibleChanges.map(({ subject, before, after }, index) => (
         <View key={index}>
           <Text variant="caption">{subject}</Text>
-          <View className="flex-row flex-wrap gap-x-1">
-            <Text variant="caption" color="secondary" className={before ? "line-through" : undefined}>
-              {before || t("offers.changes.added")}
+          {before ? (
+            <View className="flex-row flex-wrap gap-x-1">
+              <Text variant="caption" color="secondary" className="line-through">
+                {before}
+              </Text>
+              <Text variant="label">→ {after || t("offers.changes.removed")}</Text>
+            </View>
+          ) : (
+            <Text variant="label">
+              {t("offers.changes.added")} · {after}
             </Text>
-            <Text variant="label">→ {after || t("offers.changes.removed")}</Text>
-          </View>
+          )}
         </View>
       ))}
       {visibleChanges.length < changes.length && (

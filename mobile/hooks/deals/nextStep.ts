@@ -1,9 +1,11 @@
-import { getNextPaymentMinor, type Deal } from "@hatchport/domain";
+import { getNextPaymentMinor, isWaitingOn, type Deal } from "@hatchport/domain";
 import type { ParseKeys } from "i18next";
 
 /** Returns the key of the text that says what a deal waits for, or undefined when nothing is left to do. */
-export function getNextStepKey(deal: Deal): ParseKeys | undefined {
-  if (deal.cancelRequest) return "dealEvents.cancelRequested";
+export function getNextStepKey(deal: Deal, userId: string): ParseKeys | undefined {
+  // Whoever asked to cancel can still owe an answer to a proof or a ship date.
+  const hasOtherOwnStep = deal.cancelRequest?.byUserId === userId && isWaitingOn(deal, userId);
+  if (deal.cancelRequest && !hasOtherOwnStep) return "dealEvents.cancelRequested";
   if (deal.pendingProofIds.length > 0) return "deals.nextStep.checkProof";
   if (deal.shipDate?.isConfirmed === false) return "dealEvents.shipDateProposed";
   switch (deal.status) {

@@ -3,7 +3,7 @@ import Handshake from "lucide-react-native/icons/handshake";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, LoadableView, Screen } from "@/components/core";
+import { MissingScreen } from "@/components/core";
 import { DealProvider } from "@/components/deals/DealProvider";
 import { DealDetail } from "@/components/deals/detail/DealDetail";
 import { useDeal } from "@/hooks/deals/useDeals";
@@ -19,11 +19,6 @@ export default function DealScreen(): ReactElement {
       </DealProvider>
     );
   }
-  return (
-    <Screen title={t("deals.title")} layout="list">
-      <LoadableView state={deal}>
-        {() => <EmptyState icon={Handshake} tone="neutral" title={t("deals.notFound.title")} hint={t("deals.notFound.hint")} />}
-      </LoadableView>
-    </Screen>
-  );
+  const notFound = { icon: Handshake, title: t("deals.notFound.title"), hint: t("deals.notFound.hint") };
+  return <MissingScreen screenTitle={t("deals.title")} state={deal} notFound={notFound} />;
 }

@@ -3,7 +3,7 @@ import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, LoadableView, Screen } from "@/components/core";
+import { MissingScreen, Screen } from "@/components/core";
 import { TraderActions } from "@/components/traders/TraderActions";
 import { TraderProfile } from "@/components/traders/TraderProfile";
 import { useTrader } from "@/hooks/account/useProfiles";
@@ -14,27 +14,18 @@ export default function TraderScreen(): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const trader = useTrader(userId);
   const isOwn = useProfile().id === userId;
+  if (!trader.data) {
+    const notFound = { icon: UserRoundX, title: t("common.deletedUser"), hint: t("trader.deleted") };
+    return <MissingScreen screenTitle={t("trader.title")} state={trader} notFound={notFound} />;
+  }
   return (
     <Screen
       title={t("trader.title")}
       layout="list"
       background="canvas"
-      footer={trader.data && !isOwn && <TraderActions traderId={userId} />}
+      footer={!isOwn && <TraderActions traderId={userId} />}
     >
-      <LoadableView state={trader}>
-        {(profile) =>
-          profile ? (
-            <TraderProfile trader={profile} isOwn={isOwn} />
-          ) : (
-            <EmptyState
-              icon={UserRoundX}
-              tone="neutral"
-              title={t("common.deletedUser")}
-              hint={t("trader.deleted")}
-            />
-          )
-        }
-      </LoadableView>
+      <TraderProfile trader={trader.data} isOwn={isOwn} />
     </Screen>
   );
 }

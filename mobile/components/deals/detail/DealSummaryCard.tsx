@@ -21,7 +21,7 @@ function NextStep(): ReactElement | null {
   const { deal } = useDealContext();
   const userId = useProfile().id;
   const counterpartName = useActorName(getCounterpartId(deal, userId));
-  const nextStepKey = getNextStepKey(deal);
+  const nextStepKey = getNextStepKey(deal, userId);
   if (!nextStepKey) return null;
   const isOwnTurn = isWaitingOn(deal, userId);
   return (
@@ -46,7 +46,11 @@ export function DealSummaryCard(): ReactElement {
   const { offer, previousOffer } = useOffer(deal, deal.currentOfferId);
   return (
     <Card testID="deal-summary">
-      <TitleBand icon={Handshake} title={t(isSeller ? "deals.ownSale" : "deals.ownPurchase")} isActive={deal.status !== "cancelled"}>
+      <TitleBand
+        icon={Handshake}
+        title={t(isSeller ? "deals.ownSale" : "deals.ownPurchase")}
+        isActive={deal.status !== "cancelled"}
+      >
         <DealStatusPill status={deal.status} />
       </TitleBand>
       <View className="gap-2 border-b border-line p-3.5">
@@ -55,7 +59,11 @@ export function DealSummaryCard(): ReactElement {
       </View>
       {offer && (
         <View className="p-3.5">
-          <OfferTermsView isCurrent terms={offer} previousTerms={offer.state === "open" ? previousOffer : undefined} />
+          <OfferTermsView
+            isCurrent
+            terms={offer}
+            previousTerms={offer.state === "open" ? previousOffer : undefined}
+          />
         </View>
       )}
     </Card>

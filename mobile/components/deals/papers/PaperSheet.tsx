@@ -1,11 +1,11 @@
 import { PAPER_KINDS, type Deal, type PaperFields } from "@hatchport/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, type ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 
-import { FormTextField } from "@/components/core";
+import { FormTextField, SelectField } from "@/components/core";
 import { paperFormSchema } from "@/hooks/deals/dealFormSchemas";
 import { useDealContext } from "@/hooks/deals/useDealContext";
 import { getDealFileUrl, type DealSubmission } from "@/hooks/deals/useDealSubmission";
@@ -35,7 +35,12 @@ export function PaperSheet(props: ActionSheetProps): ReactElement {
     resolver: zodResolver(paperFormSchema),
   });
   const { control } = form;
-  const hasOwnTitle = useWatch({ control, name: "paper.kind" }) === "other";
+  const { field: kindField } = useController({
+    control,
+    name: "paper.kind",
+    rules: { onChange: () => form.clearErrors() },
+  });
+  const hasOwnTitle = kindField.value === "other";
 
   const currentPapers = useDealContext().deal.papers;
   const isRemoved = savedPaper !== undefined && !currentPapers.some(({ id }) => id === savedPaper.id);
@@ -55,19 +60,36 @@ export function PaperSheet(props: ActionSheetProps): ReactElement {
 
   return (
     <DealFormSheet {...props} form={form} submitLabel={t("common.save")} buildSubmission={buildSubmission}>
-      <ChoiceField
-        control={control}
-        name="paper.kind"
+      <SelectField
         label={t("dealFields.paper")}
         options={PAPER_KINDS.map((value) => ({ value, label: t(`paperKinds.${value}`) }))}
-        onChange={() => form.clearErrors()}
+        value={kindField.value}
+        onChange={kindField.onChange}
       />
       {hasOwnTitle && <FormTextField control={control} name="paper.title" label={t("deals.papers.name")} />}
-      <ChoiceField control={control} name="paper.provider" label={t("dealFields.provider")} options={PROVIDERS.map((value) => ({ value, label: t(`dealRoles.${value}`) }))} />
-      <FormTextField control={control} name="paper.number" label={t("dealFields.number")} hint={t("deals.papers.openHint")} autoCapitalize="characters" autoCorrect={false} />
+      <ChoiceField
+        control={control}
+        name="paper.provider"
+        label={t("dealFields.provider")}
+        options={PROVIDERS.map((value) => ({ value, label: t(`dealRoles.${value}`) }))}
+      />
+      <FormTextField
+        control={control}
+        name="paper.number"
+        label={t("dealFields.number")}
+        hint={t("deals.papers.openHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FormDateField isOptional control={control} name="paper.expiresOn" label={t("dealFields.expiresOn")} />
-      <FormFileField control={control} name="file" label={t(savedPaper?.file ? "deals.papers.newerFile" : "deals.papers.file")} />
-      {savedPaper && !savedPaper.file && <ActionButton action="removePaper" variant="danger" target={{ paper: savedPaper }} />}
+      <FormFileField
+        control={control}
+        name="file"
+        label={t(savedPaper?.file ? "deals.papers.newerFile" : "deals.papers.file")}
+      />
+      {savedPaper && !savedPaper.file && (
+        <ActionButton action="removePaper" variant="danger" target={{ paper: savedPaper }} />
+      )}
     </DealFormSheet>
   );
 }

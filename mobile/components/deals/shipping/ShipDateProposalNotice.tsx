@@ -12,7 +12,7 @@ import { StatementNotice } from "../detail/StatementNotice";
 export function ShipDateProposalNotice(): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { shipDate, status } = useDealContext().deal;
+  const { shipDate, status, cancelRequest } = useDealContext().deal;
   if (!shipDate || shipDate.isConfirmed) return null;
   return (
     <StatementNotice
@@ -24,7 +24,7 @@ export function ShipDateProposalNotice(): ReactElement | null {
     >
       <ActionButton
         action="confirmShipDate"
-        variant={status === "paid" ? "filled" : "outlined"}
+        variant={status === "paid" && !cancelRequest ? "filled" : "outlined"}
         className="mt-1"
       />
     </StatementNotice>

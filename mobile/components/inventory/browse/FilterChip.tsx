@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactElement } from "react";
 
 import { Chip, SelectSheet, type SelectProps } from "@/components/core";
@@ -29,9 +30,23 @@ export function FilterChip<Value extends string>({
 
   return (
     <>
-      <Chip role="button" icon={icon} label={isActive ? valueLabel : title} isSelected={isActive} onPress={openOptions} />
+      <Chip
+        role="button"
+        icon={icon}
+        trailingIcon={ChevronDown}
+        label={isActive ? valueLabel : title}
+        isSelected={isActive}
+        onPress={openOptions}
+      />
       {isOpen && (
-        <SelectSheet isOpen title={title} onClose={() => setIsOpen(false)} options={options} value={value} onChange={onChange} />
+        <SelectSheet
+          isOpen
+          title={title}
+          onClose={() => setIsOpen(false)}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { DEAL_LIMITS, MAX_ITEMS_PER_SHARE } from "@hatchport/domain";
-import Handshake from "lucide-react-native/icons/handshake";
+import Banknote from "lucide-react-native/icons/banknote";
 import Send from "lucide-react-native/icons/send";
 import Tag from "lucide-react-native/icons/tag";
 import { useState, type ReactElement } from "react";
@@ -16,9 +16,9 @@ import { RepriceSheet } from "./RepriceSheet";
 import { ShareItemsSheet } from "./ShareItemsSheet";
 
 const ACTIONS = [
-  { name: "offer", icon: Handshake, ActionSheet: BulkOfferSheet, maxCount: DEAL_LIMITS.lineCount },
+  { name: "offer", icon: Tag, ActionSheet: BulkOfferSheet, maxCount: DEAL_LIMITS.lineCount },
   { name: "share", icon: Send, ActionSheet: ShareItemsSheet, maxCount: MAX_ITEMS_PER_SHARE },
-  { name: "reprice", icon: Tag, ActionSheet: RepriceSheet, maxCount: Infinity },
+  { name: "reprice", icon: Banknote, ActionSheet: RepriceSheet, maxCount: Infinity },
 ] as const;
 
 type BulkAction = (typeof ACTIONS)[number];
@@ -44,7 +44,9 @@ export function BulkActions({ items, onDone }: BulkActionProps): ReactElement {
         />
       ))}
       <BulkMenu items={items} onDone={onDone} />
-      {openAction && <openAction.ActionSheet items={items} onDone={onDone} onClose={() => setOpenAction(undefined)} />}
+      {openAction && (
+        <openAction.ActionSheet items={items} onDone={onDone} onClose={() => setOpenAction(undefined)} />
+      )}
     </View>
   );
 }

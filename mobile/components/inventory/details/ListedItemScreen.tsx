@@ -1,7 +1,7 @@
 import { getAvailableQuantity, getCountryName, type InventoryItem } from "@hatchport/domain";
 import { router } from "expo-router";
-import Handshake from "lucide-react-native/icons/handshake";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import Tag from "lucide-react-native/icons/tag";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,6 +26,7 @@ export function ListedItemScreen({ item }: { item: InventoryItem }): ReactElemen
       headerActions={
         <IconButton
           icon={MessageCircle}
+          color="accent"
           label={t("inventory.details.messageSeller")}
           isDisabled={openChat.isPending}
           onPress={() => openChat.mutate(item.ownerId)}
@@ -34,7 +35,7 @@ export function ListedItemScreen({ item }: { item: InventoryItem }): ReactElemen
       footer={
         <Button
           requiresConnection
-          icon={Handshake}
+          icon={Tag}
           label={t("inventory.details.makeOffer")}
           isDisabled={getAvailableQuantity(item) === 0}
           onPress={() => setIsOffering(true)}

@@ -15,10 +15,18 @@ import { ProblemRow } from "./ProblemRow";
 const SECTIONS = ["animals", "problems", "columns"] as const;
 
 type Section = (typeof SECTIONS)[number];
-type PreviewEntry = { id: string } & ({ row: PlannedRow } | { problem: SheetProblem } | { column: SheetColumn });
+type PreviewEntry = { id: string } & (
+  { row: PlannedRow } | { problem: SheetProblem } | { column: SheetColumn }
+);
 
 /** The summary and questions of an import, above its animals, problems or columns. */
-export function ImportPreviewList({ parsed, plan }: { parsed: ParsedSheet; plan: PlannedRow[] }): ReactElement {
+export function ImportPreviewList({
+  parsed,
+  plan,
+}: {
+  parsed: ParsedSheet;
+  plan: PlannedRow[];
+}): ReactElement {
   const { t } = useTranslation();
   const { sheet, options } = parsed;
   const [section, setSection] = useState<Section>(() =>
@@ -53,7 +61,7 @@ export function ImportPreviewList({ parsed, plan }: { parsed: ParsedSheet; plan:
         {filledSections.map((name) => (
           <Chip
             key={name}
-            label={`${t(`inventory.import.sections.${name}`)} ${entries[name].length.toLocaleString(options.locale)}`}
+            label={`${t(`inventory.import.sections.${name}`)} · ${entries[name].length.toLocaleString(options.locale)}`}
             isSelected={name === visibleSection}
             onPress={() => setSection(name)}
           />
@@ -62,6 +70,11 @@ export function ImportPreviewList({ parsed, plan }: { parsed: ParsedSheet; plan:
     </>
   );
   return (
-    <List data={entries[visibleSection]} renderItem={renderEntry} getItemType={() => visibleSection} ListHeaderComponent={header} />
+    <List
+      data={entries[visibleSection]}
+      renderItem={renderEntry}
+      getItemType={() => visibleSection}
+      ListHeaderComponent={header}
+    />
   );
 }

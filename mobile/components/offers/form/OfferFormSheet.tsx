@@ -6,6 +6,7 @@ import { Button, ErrorNotice, Sheet } from "@/components/core";
 import { useDealCommand, type DealCommandInput } from "@/hooks/deals/useDealCommand";
 import type { ParsedOffer } from "@/hooks/offers/offerFormSchema";
 import { useRunningTotal, type OfferControl, type OfferForm } from "@/hooks/offers/useOfferForm";
+import { useModalDismissal } from "@/hooks/useModalDismissal";
 
 import { TotalRow } from "../TotalRow";
 
@@ -35,6 +36,7 @@ export function OfferFormSheet({
 }: OfferFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const command = useDealCommand({ hasInlineError: true });
+  const { isDismissing, runAfterDismissal, handleDismiss } = useModalDismissal();
   const { isDirty, errors } = useFormState({ control: form.control });
   const linesError = errors.terms?.lines?.root ?? errors.terms?.lines;
   // An invalid field can be scrolled out of view, so the footer reports it too.
@@ -43,8 +45,10 @@ export function OfferFormSheet({
   const sendOffer = form.handleSubmit((offer) =>
     command.mutate(buildCommand(offer), {
       onSuccess(dealId) {
-        onClose();
-        onSent?.(dealId);
+        runAfterDismissal(() => {
+          onClose();
+          onSent?.(dealId);
+        });
       },
     }),
   );
@@ -57,7 +61,14 @@ export function OfferFormSheet({
     </>
   );
   return (
-    <Sheet isOpen title={title} hasUnsavedInput={isDirty} onClose={onClose} footer={footer}>
+    <Sheet
+      isOpen={!isDismissing}
+      onDismiss={handleDismiss}
+      title={title}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       {children}
     </Sheet>
   );
