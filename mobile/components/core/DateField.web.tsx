@@ -15,7 +15,7 @@ export function DateField({ mode = "date", value, onChange, ...fieldProps }: Dat
         onChange={(event) => onChange(event.target.value)}
         className={clsx(
           getFieldBoxClass(Boolean(fieldProps.error)),
-          "w-full px-4 font-sans text-[16px] text-ink outline-none [color-scheme:light_dark] focus-within:border-accent",
+          "w-full px-4 font-sans text-[16px] text-ink outline-none [color-scheme:light_dark] focus-within:border-secondary",
         )}
       />
     </FieldFrame>

@@ -17,7 +17,7 @@ export interface FieldProps {
 
 /** Returns the classes of the filled box that every input sits in. */
 export function getFieldBoxClass(hasError: boolean, isFocused = false): string {
-  const borderClass = isFocused ? "border-accent" : "border-field";
+  const borderClass = isFocused ? "border-secondary" : "border-field";
   return clsx(
     "min-h-12 flex-row items-center rounded-input border bg-field",
     hasError ? "border-danger" : borderClass,
