@@ -14,6 +14,6 @@ function getPalette(): Palette {
 
 /** Returns the colour values, for the few props that cannot take a class. */
 export function usePalette(): Palette {
-  // On the web, `useColorScheme` subscribes anew at each render and can miss a change that causes one.
+  // On the web, `useColorScheme` misses a change between the first render and its subscription.
   return useSyncExternalStore(subscribeToAppearance, getPalette);
 }
