@@ -132,8 +132,9 @@ service cloud.firestore {
             && isOpenConversation(conversation);
         }
 
+        // The server names a conversation after its two members, so a read needs no lookup.
+        allow read: if isSignedIn() && request.auth.uid in conversationId.split('_');
         // Chat is evidence: no client updates or deletes a message.
-        allow read: if isSignedIn() && request.auth.uid in getConversation().memberIds;
         allow create: if isSignedIn() && isValidMessage(request.resource.data, getConversation());
       }
     }

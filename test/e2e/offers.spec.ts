@@ -1,7 +1,7 @@
 import { createAccount } from "../support/accounts";
 import { DealPage, openDeal } from "../support/dealPage";
 import { buildLine, buildTerms, createDeal, readDeal, runCommandAs } from "../support/deals";
-import { createItem } from "../support/items";
+import { createItem, createItems } from "../support/items";
 import { expect, openChat, test } from "./fixtures";
 
 test("acceptance 4: an offer of 2 at 230.00 shows 460.00 EUR and starts a negotiation", async ({
@@ -72,7 +72,7 @@ test("a counter-offer discounts 200 lines at once and shows the change in a comp
   createTrader,
 }) => {
   const [seller, buyer] = [await createTrader(), await createAccount()];
-  const items = await Promise.all(Array.from({ length: 200 }, () => createItem(seller.id)));
+  const items = await createItems(seller.id, 200);
   const lines = items.map(({ id }) => buildLine({ itemId: id, quantity: 1, unitPriceMinor: 9_999 }));
   await createDeal(seller.id, buyer.id, { lines });
   await openChat(seller, buyer);

@@ -59,3 +59,14 @@ test("a write that committed late with an earlier timestamp is found at the next
 
   await expect.poll(() => restarted.store.getDocument(READ_MARKERS, "late")).not.toBeNull();
 });
+
+test("changes keep arriving after a large batch has replaced the listener", async () => {
+  const client = await createMirroredClient(1);
+  const batchIds = Array.from({ length: 200 }, (_, index) => `batch${index}`);
+  await writeMarkers(client.userId, batchIds, START_TIME + 1000);
+  await expect.poll(() => client.store.listDocuments(READ_MARKERS)).toHaveLength(201);
+
+  await writeMarkers(client.userId, ["later"], START_TIME + 2000);
+
+  await expect.poll(() => client.store.getDocument(READ_MARKERS, "later")).not.toBeNull();
+});

@@ -3,7 +3,7 @@ import "./environment";
 import { randomUUID } from "node:crypto";
 
 import { decodeDocument, getItemStatus, type InventoryItem } from "@hatchport/domain";
-import { encodeDocument } from "@hatchport/functions/common/firestore";
+import { encodeDocument, getDatabase } from "@hatchport/functions/common/firestore";
 import { getItemRef } from "@hatchport/functions/inventory/references";
 import { FieldValue } from "firebase-admin/firestore";
 
@@ -34,6 +34,16 @@ export async function createItem(ownerId: string, overrides: Partial<InventoryIt
   const updatedAt = overrides.updatedAt ?? FieldValue.serverTimestamp();
   await getItemRef(id).set(encodeDocument({ ...fields, updatedAt }));
   return item;
+}
+
+/** Stores `count` items in one batch, as an import does. */
+export async function createItems(ownerId: string, count: number) {
+  const items = Array.from({ length: count }, () => buildItem(ownerId));
+  const batch = getDatabase().batch();
+  for (const { id, ...fields } of items)
+    batch.set(getItemRef(id), { ...fields, updatedAt: FieldValue.serverTimestamp() });
+  await batch.commit();
+  return items;
 }
 
 export async function readItem(itemId: string) {

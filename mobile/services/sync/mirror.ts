@@ -10,6 +10,7 @@ import {
   where,
   type Query,
   type QueryConstraint,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from "firebase/firestore";
 
@@ -20,6 +21,7 @@ import { decodeSnapshot, listenToSnapshots, type Unsubscribe } from "./listen";
 
 const FIRST_PAGE_SIZE = 40;
 const BACKFILL_PAGE_SIZE = 400;
+const MAX_LISTENER_SIZE = 50;
 /** Lets the first page render before older pages compete for the thread. */
 const BACKFILL_DELAY_MS = 750;
 /** The longest that a write is assumed to commit after its server timestamp was taken. */
@@ -47,6 +49,10 @@ interface MirrorProgress {
   syncedUntil: number;
   /** The oldest stored document, while the phase is `partial`. */
   backfillCursor?: MirroredDocument;
+}
+
+function isCommitted(snapshot: QueryDocumentSnapshot): boolean {
+  return !snapshot.metadata.hasPendingWrites;
 }
 
 /** Keeps one collection in step with Firestore, reading only what changed since the previous run. */
@@ -94,10 +100,21 @@ export class Mirror<Document extends MirroredDocument> {
           lastWrite = lastWrite
             .then(() => this.runWithRetry(() => this.storeChanges(snapshot)))
             .then(resolve);
+          if (snapshot.docs.filter(isCommitted).length <= MAX_LISTENER_SIZE) return;
+          this.stopListening?.();
+          void lastWrite.then(() => this.renewListener());
         },
         error: (error) => this.publishStatus(error),
       });
     });
+  }
+
+  /** A listener holds every document changed since it began, so a large one is replaced by an empty one. */
+  private async renewListener(): Promise<void> {
+    if (this.lifetime.signal.aborted) return;
+    const { syncedUntil } = this.progress;
+    await this.listenToChanges(syncedUntil);
+    await this.runWithRetry(() => this.loadLateCommits(syncedUntil));
   }
 
   private async storeChanges(snapshot: QuerySnapshot): Promise<void> {
@@ -119,8 +136,8 @@ export class Mirror<Document extends MirroredDocument> {
   }
 
   /**
-   * A write can commit after one with a later timestamp. If the previous run ended between the two, the
-   * listener never sees it, so this compares counts just below `syncedUntil` and reloads on a mismatch.
+   * A write can commit after one with a later timestamp. If the previous listener ended between the two, the
+   * next never sees it, so this compares counts just below `syncedUntil` and reloads on a mismatch.
    */
   private async loadLateCommits(syncedUntil: number): Promise<void> {
     const since = syncedUntil - COMMIT_LAG_MS;
@@ -140,7 +157,7 @@ export class Mirror<Document extends MirroredDocument> {
   private async storeSnapshot({ docs }: QuerySnapshot): Promise<Document[]> {
     if (this.lifetime.signal.aborted) return [];
     const documents = docs
-      .filter((snapshot) => !snapshot.metadata.hasPendingWrites)
+      .filter(isCommitted)
       .filter(
         (snapshot) => snapshot.get("updatedAt").toMillis() > (this.storedVersions.get(snapshot.id) ?? 0),
       )

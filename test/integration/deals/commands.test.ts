@@ -35,7 +35,7 @@ import {
   storeDealFile,
   uploadProof,
 } from "../../support/deals";
-import { createItem, readItem } from "../../support/items";
+import { createItem, createItems, readItem } from "../../support/items";
 
 let seller: Client;
 let buyer: Client;
@@ -109,7 +109,7 @@ describe("a whole trade", () => {
   });
 
   test("a deal of 200 items is agreed in one commit", async () => {
-    const items = await Promise.all(Array.from({ length: 200 }, () => createItem(outsider.userId)));
+    const items = await createItems(outsider.userId, 200);
     const lines = items.map(({ id }) => buildLine({ itemId: id, quantity: 1 }));
 
     const deal = await createDeal(outsider.userId, buyer.userId, { lines, status: "agreed" });
