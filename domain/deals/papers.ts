@@ -12,8 +12,6 @@ export const PAPER_KINDS = [
   "other",
 ] as const;
 
-export type PaperKind = (typeof PAPER_KINDS)[number];
-
 /** The official checklist of CITES species. */
 export const CITES_CHECKLIST_URL = "https://checklist.cites.org/";
 

@@ -5,7 +5,6 @@ import { countrySchema } from "../languages";
 import { dealLongTextSchema, dealShortTextSchema } from "./fields";
 
 export const SHIPMENT_METHODS = ["carrier", "inPerson", "show"] as const;
-export type ShipmentMethod = (typeof SHIPMENT_METHODS)[number];
 
 /** Fields that do not apply to the chosen `method` are emptied. */
 export const shipmentFieldsSchema = z

@@ -70,7 +70,7 @@ test("a breeder's own sheet is mapped and imported, and its export imports back 
   await page.getByRole("radio", { name: "Species" }).click();
   await expect(getButton(page, "Answer the date question")).toBeDisabled();
   await page.getByRole("radio", { name: "Apr 3, 2025" }).click();
-  await page.getByRole("radio", { name: "Problems 1" }).click();
+  await page.getByRole("radio", { name: "Problems · 1" }).click();
   await expect(page.getByTestId("import-problem")).toContainText(/Row 5.*Price: cheap/);
   await finishImport(page, "Import 2 rows");
   await expect(getItemCards(page).filter({ hasText: "=Hypo" })).toContainText("1,250.50 EUR");

@@ -1,4 +1,4 @@
-import { getOtherMemberId, type Conversation, type TraderSummary } from "@hatchport/domain";
+import { getOtherMemberId, type TraderSummary } from "@hatchport/domain";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { AppState } from "react-native";
@@ -13,10 +13,9 @@ import {
   type ChatSummary,
 } from "@/services/chat/conversationService";
 import { recordSeenPosition } from "@/services/chat/readMarkerService";
-import type { Loadable } from "@/types/loadable";
 
 import { useSession } from "../useAppContext";
-import { useLocalDocument, useLocalList, useLocalQuery, type LocalList } from "../useLocalQuery";
+import { useLocalList, useLocalQuery, type LocalList } from "../useLocalQuery";
 import { useSessionMutation, type Mutation } from "../useSessionMutation";
 
 export type { ChatSummary };
@@ -33,10 +32,6 @@ export function useUnreadChatCount(): number {
   return (
     useLocalQuery({ collections: CHAT_COLLECTIONS, key: ["unreadChatCount"] }, countUnreadChats).data ?? 0
   );
-}
-
-export function useConversation(conversationId: string): Loadable<Conversation | null> {
-  return useLocalDocument(CONVERSATIONS, conversationId);
 }
 
 /** Returns the other member's name and country. It does not change when a message arrives. */

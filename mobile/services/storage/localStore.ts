@@ -66,10 +66,11 @@ export class LocalStore {
     }: ListOptions = {},
   ): Promise<NoInfer<Row>[]> {
     const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
+    // The words are tested first, so that a row without them is never parsed as JSON.
     const wordConditions = " AND instr(search_text, ?) > 0".repeat(words.length);
     const rows = await this.executeSql<{ json: string }>(
-      `SELECT ${select} AS json FROM documents WHERE collection = ? AND (${where})${wordConditions} ORDER BY ${orderBy} LIMIT ?`,
-      [collection.name, ...parameters, ...words, limit],
+      `SELECT ${select} AS json FROM documents WHERE collection = ?${wordConditions} AND (${where}) ORDER BY ${orderBy} LIMIT ?`,
+      [collection.name, ...words, ...parameters, limit],
     );
     return rows.map((row) => JSON.parse(row.json));
   }
