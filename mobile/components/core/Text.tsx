@@ -2,17 +2,14 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-/** Makes a browser's fallback font for Chinese and Japanese bold, without emboldening our bold faces again. */
-const BOLD_FALLBACK = "web:font-bold web:[font-synthesis:none]";
-
 const VARIANT_CLASSES = {
-  display: `font-display text-[30px] leading-[42px] ${BOLD_FALLBACK}`,
-  title: `font-display text-[22px] leading-[30px] ${BOLD_FALLBACK}`,
-  heading: `font-strong text-[17px] leading-[23px] ${BOLD_FALLBACK}`,
+  display: "font-display text-[30px] leading-[42px]",
+  title: "font-display text-[22px] leading-[30px]",
+  heading: "font-strong text-[17px] leading-[23px]",
   body: "font-sans text-[16px] leading-[22px]",
-  strong: `font-strong text-[15px] leading-[21px] ${BOLD_FALLBACK}`,
+  strong: "font-strong text-[15px] leading-[21px]",
   detail: "font-sans text-[15px] leading-[21px]",
-  label: `font-strong text-[13px] leading-[18px] ${BOLD_FALLBACK}`,
+  label: "font-strong text-[13px] leading-[18px]",
   caption: "font-sans text-[13px] leading-[18px]",
 };
 
