@@ -15,14 +15,7 @@ interface LiveFixtures {
 
 export const test = baseTest.extend<LiveFixtures>({
   async createSpeaker({ createTrader }, provideFixture) {
-    await provideFixture(async (overrides) => {
-      const trader = await createTrader(overrides, { permissions: ["camera", "microphone"] });
-      const removeSpeechRecognition =
-        "delete window.SpeechRecognition; delete window.webkitSpeechRecognition;";
-      await trader.page.addInitScript(removeSpeechRecognition);
-      await trader.page.evaluate(removeSpeechRecognition);
-      return trader;
-    });
+    await provideFixture((overrides) => createTrader(overrides, { permissions: ["camera", "microphone"] }));
   },
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async hostStream({}, provideFixture) {
