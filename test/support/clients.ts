@@ -15,8 +15,10 @@ import { getFunctions } from "firebase/functions";
 import { createConnectivity } from "@/services/connectivity/connectivityStore";
 import { createSession, startSession } from "@/services/session";
 import { LocalStore } from "@/services/storage/localStore";
+import type { SqlDatabase } from "@/services/storage/sqlDatabase";
 
 import { createAccount } from "./accounts";
+import { getFirestorePort } from "./firestorePort";
 import { createTestMediaStore } from "./mediaStore";
 import { createMemoryDatabase } from "./sqlite";
 
@@ -24,13 +26,20 @@ setLogLevel("silent");
 
 export type Client = Awaited<ReturnType<typeof startClient>>;
 
+interface ClientOptions {
+  database?: SqlDatabase;
+  isOnline?: boolean;
+  firestorePort?: number;
+}
+
 const stopFunctions = new Set<() => Promise<void>>();
 
 /** Runs the app's own services in Node, as one device. Passing a stopped client's `database` restarts it. */
 export async function startClient(
   account: TraderAccount,
-  { database = createMemoryDatabase(), isOnline = true, ports = PORTS } = {},
+  { database = createMemoryDatabase(), isOnline = true, firestorePort }: ClientOptions = {},
 ) {
+  const ports = { ...PORTS, firestore: firestorePort ?? (await getFirestorePort()) };
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
   const firebase = {
     auth: initializeAuth(app),

@@ -7,11 +7,15 @@ import { LOOPBACK_HOST, PORTS, ROOT_DIRECTORY } from "@hatchport/dev/stack/setti
 import { doc, setDoc, type Firestore } from "firebase/firestore";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 
+import { getFirestorePort } from "./firestorePort";
+
 export const SIGNED_OUT = null;
 
 /** Loads the real rules into a project of this test file's own, which is emptied before each test. */
 export function setUpRules() {
   let environment: RulesTestEnvironment;
+  /** The same project through the gRPC proxy, which does not serve the emulator's REST API. */
+  let clientEnvironment: RulesTestEnvironment;
   const clients = new Map<string | null, Firestore>();
 
   beforeAll(async () => {
@@ -20,15 +24,19 @@ export function setUpRules() {
       projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
       firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules },
     });
+    clientEnvironment = await initializeTestEnvironment({
+      projectId: environment.projectId,
+      firestore: { host: LOOPBACK_HOST, port: await getFirestorePort() },
+    });
   });
   beforeEach(() => environment.clearFirestore());
-  afterAll(() => environment.cleanup());
+  afterAll(() => clientEnvironment.cleanup());
 
   function getFirestoreAs(userId: string | null) {
     if (!clients.has(userId)) {
       const context = userId
-        ? environment.authenticatedContext(userId)
-        : environment.unauthenticatedContext();
+        ? clientEnvironment.authenticatedContext(userId)
+        : clientEnvironment.unauthenticatedContext();
       clients.set(userId, context.firestore() as unknown as Firestore);
     }
     return clients.get(userId)!;

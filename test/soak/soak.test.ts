@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { runSoak } from "../soak/runSoak";
+import { runSoak } from "./runSoak";
 
 const SHORT_SOAK = {
   seed: 1,
