@@ -9,7 +9,7 @@ const AUDIO_CLOCK_RATE = 48_000;
 const VIDEO_CLOCK_RATE = 90_000;
 
 /** Bounds what one damaged file can lose, and what one composition task downloads. */
-const MAX_FILE_DURATION_MS = 5 * 60 * 1000;
+export const MAX_FILE_DURATION_MS = 5 * 60 * 1000;
 
 /** Writes one publisher's Opus and VP8 packets to disk as they arrive, without decoding them. */
 export class Recorder {
@@ -59,7 +59,7 @@ export class Recorder {
 
   private writeFrame(frame: EncodedFrame): void {
     if (this.isClosed) return;
-    if (!this.writer || needsNewFile(this.writer, frame)) {
+    if (!this.writer || this.needsNewFile(this.writer, frame)) {
       // The start time is part of the file name, so it must differ from that of the previous file.
       const isTimeTaken = frame.capturedAt === this.writer?.startedAt;
       const startedAt = isTimeTaken ? frame.capturedAt - 1 : frame.capturedAt;
@@ -69,10 +69,10 @@ export class Recorder {
     }
     this.writer.writeFrame(frame);
   }
-}
 
-/** A file with video starts with a keyframe. Sound that arrives before the first one gets a file of its own. */
-function needsNewFile(writer: WebmWriter, { kind, isKeyframe, capturedAt }: EncodedFrame): boolean {
-  if (kind !== "video" || !isKeyframe) return false;
-  return !writer.hasVideo || capturedAt - writer.startedAt >= MAX_FILE_DURATION_MS;
+  /** A file with video starts with a keyframe, so sound starts a file only while there is no picture. */
+  private needsNewFile(writer: WebmWriter, { kind, isKeyframe, capturedAt }: EncodedFrame): boolean {
+    const isFull = capturedAt - writer.startedAt >= MAX_FILE_DURATION_MS;
+    return kind === "video" ? isKeyframe && (isFull || !writer.hasVideo) : isFull && this.needsKeyframe;
+  }
 }

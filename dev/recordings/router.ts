@@ -1,7 +1,7 @@
 import { createHmac } from "node:crypto";
 
 import { AppError, documentIdSchema } from "@hatchport/domain";
-import { findStream } from "@hatchport/functions/replays/replayDocument";
+import { findStream } from "@hatchport/functions/live/references";
 import { Router } from "express";
 
 import { authenticateUser } from "../server/authentication";

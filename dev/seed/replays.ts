@@ -10,6 +10,7 @@ import {
 import { encodeDocument, getDatabase } from "@hatchport/functions/common/firestore";
 import { getItemRef } from "@hatchport/functions/inventory/references";
 import { getStreamRef } from "@hatchport/functions/live/references";
+import { enqueueTitleTranslation } from "@hatchport/functions/live/translateTitle";
 import { startReplay } from "@hatchport/functions/replays";
 
 import { createDevServerPorts } from "../functions/ports";
@@ -102,5 +103,5 @@ export async function seedReplays(): Promise<void> {
     recordPhoto(STREAM_ID, gecko, startedAt + 12_000, 6000),
     recordPhoto(STREAM_ID, guestPython, startedAt + 4000, 14_000),
   ]);
-  await startReplay(createDevServerPorts(), STREAM_ID);
+  await Promise.all([startReplay(createDevServerPorts(), STREAM_ID), enqueueTitleTranslation(STREAM_ID)]);
 }

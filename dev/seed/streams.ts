@@ -5,7 +5,7 @@ import { SEED_TRADERS } from "./traders";
 const HOUR_MS = 3_600_000;
 
 const SCHEDULED_STREAMS = [
-  { host: SEED_TRADERS.jonas, title: "Neue Nachzuchten: Königspythons aus 2026", hoursAhead: 8 },
+  { host: SEED_TRADERS.jonas, title: "Neue Königspython-Nachzuchten", hoursAhead: 8 },
   { host: SEED_TRADERS.maya, title: "Gecko room tour and holdback sale", hoursAhead: 31 },
   { host: SEED_TRADERS.lucia, title: "Preparando envíos para la feria", hoursAhead: 80 },
 ];

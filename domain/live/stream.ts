@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import type { ListingRef } from "../chat";
-import { languageSchema, type Language } from "../languages";
+import { languageSchema, type Language, type Translatable } from "../languages";
 import type { ReplayInfo } from "../replays";
 import type { TraderSummary } from "../users";
 import type { StageLayout } from "./stageLayout";
@@ -25,6 +25,8 @@ export interface Stream extends StreamDetails {
   id: string;
   hostId: string;
   host: TraderSummary;
+  /** Missing until the server has translated the current `title`. */
+  titleTranslation?: Translatable;
   state: "scheduled" | "live" | "ended";
   layout: StageLayout;
   /** The host first, then the guests in the order in which they joined. Empty while scheduled. */

@@ -14,6 +14,7 @@ import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore
 import { enforceRateLimit, type RateLimit } from "../common/rateLimit";
 import { encodeLease, getLeasesRef } from "./hostLease";
 import { getStreamRef, getStreamsRef } from "./references";
+import { enqueueTitleTranslation, hasSameTitle } from "./translateTitle";
 import { appendHistoryEntry } from "./updateLiveStream";
 
 export const NEW_STREAM_LIMIT: RateLimit = { name: "newStream", maxPerHour: 30 };
@@ -60,8 +61,14 @@ async function buildStream(hostId: string, streamId: string, details: StreamDeta
   };
 }
 
-function writeStream(transaction: Transaction, { id, ...fields }: Stream): void {
-  transaction.set(getStreamRef(id), encodeDocument(fields));
+/** Replaces the document of `existing`, and keeps its translation of an unchanged title. */
+function writeStream(
+  transaction: Transaction,
+  { id, ...fields }: Stream,
+  existing: Stream | undefined,
+): void {
+  const titleTranslation = hasSameTitle(existing, fields) ? existing?.titleTranslation : undefined;
+  transaction.set(getStreamRef(id), encodeDocument({ ...fields, titleTranslation }));
 }
 
 /** Creates a scheduled stream, or changes one that has not started. */
@@ -83,8 +90,9 @@ export async function scheduleStream(
         max: MAX_SCHEDULED_STREAMS,
       });
     }
-    writeStream(transaction, { ...stream, scheduledAt });
+    writeStream(transaction, { ...stream, scheduledAt }, existing);
   });
+  await enqueueTitleTranslation(streamId);
 }
 
 /** Starts a new or a scheduled stream with the host alone on stage. A host has one live stream at a time. */
@@ -106,10 +114,11 @@ export async function startStream(hostId: string, streamId: string, details: Str
       stageUserIds: [hostId],
       stageNames: { [hostId]: stream.host.displayName },
     };
-    writeStream(transaction, started);
+    writeStream(transaction, started, existing);
     appendHistoryEntry(transaction, started, now);
     transaction.set(getLeasesRef().doc(streamId), encodeLease(now));
   });
+  await enqueueTitleTranslation(streamId);
 }
 
 export function cancelScheduledStream(hostId: string, streamId: string): Promise<void> {

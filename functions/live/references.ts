@@ -30,3 +30,7 @@ export function decodeStream(snapshot: DocumentSnapshot): Stream {
 export async function readStream(transaction: Transaction, streamId: string): Promise<Stream> {
   return decodeStream(await transaction.get(getStreamRef(streamId)));
 }
+
+export async function findStream(streamId: string): Promise<Stream | undefined> {
+  return decodeSnapshot<Stream>(await getStreamRef(streamId).get());
+}

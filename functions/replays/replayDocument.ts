@@ -10,13 +10,9 @@ import {
 import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
 import { getStreamRef } from "../live/references";
 import { alignToFrame } from "./composition/format";
-import { SEGMENT_DURATION_MS, type ReplayTimeline } from "./composition/timeline";
+import { MAX_SEGMENT_DURATION_MS, type ReplayTimeline } from "./composition/timeline";
 
 type ReplayChanges = Pick<Stream, "replay" | "replayUrl">;
-
-export async function findStream(streamId: string): Promise<Stream | undefined> {
-  return decodeSnapshot<Stream>(await getStreamRef(streamId).get());
-}
 
 /** Applies `getChanges` in a transaction. Returns the replay as now stored, or undefined for a deleted stream. */
 export function updateReplay(
@@ -39,13 +35,22 @@ export async function markReplayFailed(streamId: string, failure: ReplayFailure)
   );
 }
 
-export async function readTimeline({ id, startedAt = 0, endedAt = 0 }: Stream): Promise<ReplayTimeline> {
+/** Divides the stream into equal segments: as many as its replay states, or else the fewest that are short enough. */
+export async function readTimeline({
+  id,
+  startedAt = 0,
+  endedAt = 0,
+  replay,
+}: Stream): Promise<ReplayTimeline> {
   const history = await getStreamRef(id).collection("history").orderBy("offsetMs").get();
+  const durationMs = alignToFrame(Math.min(Math.max(1, endedAt - startedAt), MAX_REPLAY_DURATION_MS));
+  const segmentCount =
+    replay?.state === "preparing" ? replay.segmentCount : Math.ceil(durationMs / MAX_SEGMENT_DURATION_MS);
   return {
     streamId: id,
     startedAt,
-    durationMs: alignToFrame(Math.min(Math.max(1, endedAt - startedAt), MAX_REPLAY_DURATION_MS)),
-    segmentDurationMs: SEGMENT_DURATION_MS,
+    durationMs,
+    segmentDurationMs: alignToFrame(durationMs / segmentCount),
     history: history.docs.map((snapshot) => decodeDocument<StreamHistoryEntry>(snapshot)),
   };
 }

@@ -1,8 +1,8 @@
 import { AppError, type ReplayCommand } from "@hatchport/domain";
 
+import { findStream } from "../live/references";
 import type { ServerPorts } from "../ports";
 import { deleteReplay } from "./deleteReplay";
-import { findStream } from "./replayDocument";
 import { retryReplay } from "./startReplay";
 import { translateCaptions } from "./translateCaptions";
 

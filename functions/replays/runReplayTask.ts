@@ -1,12 +1,13 @@
 import * as logger from "firebase-functions/logger";
 
+import { findStream } from "../live/references";
 import type { ServerPorts } from "../ports";
 import { assembleReplay } from "./composition/assembleReplay";
 import { composeSegment, getSegmentDirectory } from "./composition/composeSegment";
 import { isFfmpegInstalled } from "./composition/ffmpeg";
 import type { ReplayTimeline } from "./composition/timeline";
 import type { RecordingStore } from "./recordingStore";
-import { findStream, markReplayFailed, readTimeline, updateReplay } from "./replayDocument";
+import { markReplayFailed, readTimeline, updateReplay } from "./replayDocument";
 import { enqueueReplayTasks, MAX_TASK_ATTEMPTS, type ReplayTask } from "./replayQueue";
 
 async function runSegmentTask(

@@ -1,9 +1,10 @@
 import { getCurrentReplay, type PreparingReplay, type Stream } from "@hatchport/domain";
 
 import { enforceRateLimit, type RateLimit } from "../common/rateLimit";
+import { findStream } from "../live/references";
 import type { ServerPorts } from "../ports";
 import { getSegments } from "./composition/timeline";
-import { findStream, markReplayFailed, readTimeline, updateReplay } from "./replayDocument";
+import { markReplayFailed, readTimeline, updateReplay } from "./replayDocument";
 import { enqueueReplayTasks, type ReplayTask } from "./replayQueue";
 
 export const REPLAY_RETRY_LIMIT: RateLimit = { name: "replayRetry", maxPerHour: 10 };

@@ -1,3 +1,5 @@
+import type { Language } from "@hatchport/domain";
+import { getTranslationAudienceRef } from "@hatchport/functions/live/translationAudience";
 import type { Locator, Page } from "@playwright/test";
 
 import { sendChatLine } from "@/services/live/streamChatService";
@@ -12,6 +14,12 @@ import { openRoom, test } from "./liveFixtures";
 
 function clickButton(scope: Page | Locator, name: string) {
   return scope.getByRole("button", { name, exact: true }).click();
+}
+
+/** The server translates into a language only from the host's first heartbeat after its reader has entered. */
+async function waitForWatchedLanguage(page: Page, language: Language) {
+  const audienceRef = getTranslationAudienceRef(page.url().split("/").at(-1)!);
+  await expect.poll(async () => (await audienceRef.get()).get("languages") ?? []).toContain(language);
 }
 
 /** Waits until a tile has shown two different pictures and played a sound. */
@@ -112,6 +120,7 @@ test("a viewer sees, hears and reads a host and a guest, from going live until t
   });
 
   await test.step("the guest's caption arrives in the viewer's language", async () => {
+    await waitForWatchedLanguage(viewer.page, "de");
     await guest.page.getByTestId("typed-caption").fill("Is she eating?");
     await guest.page.getByTestId("typed-caption").press("Enter");
     await expect(viewer.page.getByTestId("caption")).toHaveText("Frisst sie?");
@@ -156,9 +165,10 @@ test("a viewer buys the pinned animal without leaving the stream", async ({
   await clickButton(host.page.getByTestId("tray-offer").filter({ hasText: buyer.displayName }), "Accept");
   await clickButton(host.page.getByTestId("dialog"), "Accept");
 
+  // The toast comes first, because it disappears by itself.
+  await expect(otherBidder.page.getByTestId("toast")).toContainText("no longer");
   await expect(buyer.page.getByTestId("pinned-item")).toContainText("Reserved");
   await expect(buyer.page).toHaveURL(`/stream/${streamId}`);
-  await expect(otherBidder.page.getByTestId("toast")).toContainText("no longer");
 });
 
 test("the host removes a chat line and silences its author", async ({ createSpeaker, hostStream }) => {
@@ -166,6 +176,7 @@ test("the host removes a chat line and silences its author", async ({ createSpea
   const author = await createClient({ language: "de" });
   const streamId = await hostStream(await startClient(host));
   await openRoom(streamId, host);
+  await waitForWatchedLanguage(host.page, "en");
   await sendChatLine(author, streamId, author.account, "Frisst sie?");
   const line = host.page.getByTestId("chat-line").filter({ hasText: "Is she eating?" });
 

@@ -1,4 +1,5 @@
 import type { TraderAccount } from "@hatchport/dev/seed/traders";
+import { getStreamRef } from "@hatchport/functions/live/references";
 
 import { startHostHeartbeat } from "@/services/live/presenceService";
 
@@ -7,7 +8,7 @@ import { seatGuest, startStream } from "../support/streams";
 import { test as baseTest, type Trader } from "./fixtures";
 
 interface LiveFixtures {
-  /** A trader with a fake camera, and without the browser's speech recognition, which uses a remote service. */
+  /** A trader with a fake camera and microphone. */
   createSpeaker(overrides?: Partial<TraderAccount>): Promise<Trader>;
   /** Starts a stream with `guestCount` guests who send no media, and keeps it live until the test ends. */
   hostStream(host: Client, guestCount?: number): Promise<string>;
@@ -20,13 +21,17 @@ export const test = baseTest.extend<LiveFixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async hostStream({}, provideFixture) {
     const stopFunctions: (() => void)[] = [];
+    const streamIds: string[] = [];
     await provideFixture(async (host, guestCount = 0) => {
       const streamId = await startStream(host);
+      streamIds.push(streamId);
       stopFunctions.push(startHostHeartbeat(host, streamId));
       for (let index = 0; index < guestCount; index++) await seatGuest(host, await createClient(), streamId);
       return streamId;
     });
     stopFunctions.forEach((stop) => stop());
+    // An abandoned stream would end during a later test, move the rows of its Live tab and start ffmpeg.
+    await Promise.all(streamIds.map((streamId) => getStreamRef(streamId).delete()));
     await stopAllClients();
   },
 });

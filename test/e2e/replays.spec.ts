@@ -6,21 +6,20 @@ import { startReplay } from "@hatchport/functions/replays";
 import type { Page } from "@playwright/test";
 
 import { createAccount } from "../support/accounts";
-import { startClient, stopAllClients } from "../support/clients";
+import { startClient } from "../support/clients";
 import { createItem } from "../support/items";
 import { BLUE, GREEN, RED } from "../support/replays/clips";
 import { decodeReplay } from "../support/replays/decodedReplay";
 import { addCaption, createEndedStream, getReplayFile } from "../support/replays/endedStreams";
 import { installPatternCamera } from "../support/replays/patternCamera";
-import { readStream, readStreamCollection, seatGuest, startStream } from "../support/streams";
-import { expect, test } from "./fixtures";
+import { readStream, readStreamCollection, seatGuest } from "../support/streams";
+import { expect } from "./fixtures";
+import { test } from "./liveFixtures";
 
 const COMPOSITION_TIMEOUT_MS = 150_000;
 const SLIDER_THUMB_WIDTH = 20;
 /** Chromium shifts a saturated green when it encodes a canvas. */
 const LANDSCAPE_RED = { ...GREEN, color: RED.color };
-
-test.afterEach(stopAllClients);
 
 function getButton(page: Page, name: string) {
   return page.getByRole("button", { name, exact: true });
@@ -42,6 +41,7 @@ async function waitForLiveMedia(page: Page, seconds: number) {
 
 test("acceptance 12: a replay has all stage members in frame and captions in the viewer's language", async ({
   createTrader,
+  hostStream,
 }, testInfo) => {
   const [host, guest, viewer] = await Promise.all([
     createTrader(),
@@ -49,7 +49,7 @@ test("acceptance 12: a replay has all stage members in frame and captions in the
     createTrader({ language: "de" }),
   ]);
   const [hostClient, guestClient] = await Promise.all([startClient(host), startClient(guest)]);
-  const streamId = await startStream(hostClient, { title: `Rack tour ${host.id}` });
+  const streamId = await hostStream(hostClient);
 
   await test.step("a host and a guest are recorded", async () => {
     await seatGuest(hostClient, guestClient, streamId);
@@ -70,8 +70,12 @@ test("acceptance 12: a replay has all stage members in frame and captions in the
 
   await test.step("the viewer opens the replay from the Live tab", async () => {
     await viewer.page.getByRole("tab", { name: "Live" }).click();
-    await viewer.page.getByTestId("replay-card").filter({ hasText: host.id }).click();
-    await getButton(viewer.page, "Pause").click({ timeout: COMPOSITION_TIMEOUT_MS });
+    await viewer.page.getByTestId("replay-card").filter({ hasText: host.displayName }).click();
+    // A short replay can end before a click on Pause arrives, so the element is paused directly.
+    await viewer.page
+      .getByRole("button", { name: /^(Pause|Play again)$/ })
+      .waitFor({ timeout: COMPOSITION_TIMEOUT_MS });
+    await viewer.page.locator("video").evaluate((video: HTMLVideoElement) => video.pause());
   });
 
   const [caption] = await readStreamCollection<Caption>(streamId, "captions");

@@ -25,10 +25,9 @@ export function composeSegment(
   const segment = getSegments(timeline)[segmentIndex];
   return runInTemporaryDirectory(async (directory) => {
     const sources = await downloadSources(store, timeline, segment, directory);
-    const [videoName, audioName] = await Promise.all([
-      renderVideo(directory, planScenes(timeline.history, sources, segment)),
-      renderAudio(directory, sources, getStagePeriods(timeline), segment),
-    ]);
+    // In turn: a concurrent mix would add to the encoder's peak memory once it outlasts the encoder's start-up.
+    const audioName = await renderAudio(directory, sources, getStagePeriods(timeline), segment);
+    const videoName = await renderVideo(directory, planScenes(timeline.history, sources, segment));
     await Promise.all([
       store.uploadFile(
         path.join(directory, videoName),

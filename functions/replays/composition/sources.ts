@@ -1,14 +1,17 @@
+import { randomUUID } from "node:crypto";
 import path from "node:path";
 
 import * as logger from "firebase-functions/logger";
 
-import type { RecordingStore } from "../recordingStore";
+import type { Recording, RecordingStore } from "../recordingStore";
 import { MediaError, runFfmpeg, runFfprobe, toArguments } from "./ffmpeg";
 import { hasOverlap, type Interval, type ReplayTimeline } from "./timeline";
 
 /** A longer gap between two packets means that the camera was off or the device was gone. */
 const MAX_PACKET_GAP_MS = 2000;
 const LAST_PACKET_DURATION_MS = 200;
+/** Each download ends in an ffprobe process, and this many together need less memory than the encoder. */
+const MAX_CONCURRENT_DOWNLOADS = 2;
 
 export type TrackKind = "audio" | "video";
 
@@ -45,7 +48,30 @@ function getCoverage(packetList: string, kind: TrackKind, offsetMs: number): Int
   return intervals.map(({ startMs, endMs }) => ({ startMs, endMs: endMs + LAST_PACKET_DURATION_MS }));
 }
 
-/** Downloads the recordings that overlap `segment`, oldest first. An unreadable one has no coverage. */
+/** Downloads and probes `recording`. An unreadable one has no coverage. */
+async function downloadSource(
+  store: RecordingStore,
+  recording: Recording,
+  offsetMs: number,
+  directory: string,
+): Promise<Source> {
+  const fileName = `recording-${randomUUID()}`;
+  await store.downloadFile(recording.path, path.join(directory, fileName));
+  // A file that was cut off states no duration, so its packets are listed instead.
+  const probeArguments = toArguments({
+    show_entries: "packet=codec_type,pts_time",
+    of: "csv=p=0",
+    i: fileName,
+  });
+  const packetList = await readUnlessDamaged(recording.path, runFfprobe(directory, probeArguments));
+  const coverage = {
+    audio: getCoverage(packetList, "audio", offsetMs),
+    video: getCoverage(packetList, "video", offsetMs),
+  };
+  return { fileName, userId: recording.userId, offsetMs, coverage };
+}
+
+/** Downloads the recordings that overlap `segment`, oldest first. */
 export async function downloadSources(
   store: RecordingStore,
   { streamId, startedAt }: Pick<ReplayTimeline, "streamId" | "startedAt">,
@@ -57,25 +83,14 @@ export async function downloadSources(
       hasOverlap(segment, { startMs: file.startedAt - startedAt, endMs: file.endedAt - startedAt }),
     )
     .sort((first, second) => first.startedAt - second.startedAt);
-  return Promise.all(
-    recordings.map(async (recording, index) => {
-      const fileName = `recording-${index}`;
-      await store.downloadFile(recording.path, path.join(directory, fileName));
-      // A file that was cut off states no duration, so its packets are listed instead.
-      const probeArguments = toArguments({
-        show_entries: "packet=codec_type,pts_time",
-        of: "csv=p=0",
-        i: fileName,
-      });
-      const packetList = await readUnlessDamaged(recording.path, runFfprobe(directory, probeArguments));
-      const offsetMs = recording.startedAt - startedAt;
-      const coverage = {
-        audio: getCoverage(packetList, "audio", offsetMs),
-        video: getCoverage(packetList, "video", offsetMs),
-      };
-      return { fileName, userId: recording.userId, offsetMs, coverage };
-    }),
-  );
+  const sources: Source[] = [];
+  while (sources.length < recordings.length) {
+    const downloads = recordings
+      .slice(sources.length, sources.length + MAX_CONCURRENT_DOWNLOADS)
+      .map((recording) => downloadSource(store, recording, recording.startedAt - startedAt, directory));
+    sources.push(...(await Promise.all(downloads)));
+  }
+  return sources;
 }
 
 /** Keeps the inputs' own timestamps for `getTimeShift`, and carries on past frames that do not decode. */
@@ -85,8 +100,14 @@ export const SOURCE_GLOBAL_ARGUMENTS = ["-copyts", "-max_error_rate", "1"];
 export function getInputArguments({ fileName, offsetMs }: Source, startMs: number): string[] {
   const seekSeconds = (startMs - offsetMs) / 1000;
   const seekArguments = ["-noaccurate_seek", ...toArguments({ seek_timestamp: 1, ss: seekSeconds })];
-  // By default ffmpeg rebuilds the filter graph, and loses its position, when a camera changes its frame size.
-  return [...(seekSeconds > 0 ? seekArguments : []), ...toArguments({ "reinit_filter:v": 0, i: fileName })];
+  const inputArguments = toArguments({
+    // By default ffmpeg rebuilds the filter graph, and loses its position, when a camera changes its frame size.
+    "reinit_filter:v": 0,
+    // A local file needs no reader thread, whose hand-over of each packet slows the audio mix.
+    thread_queue_size: 0,
+    i: fileName,
+  });
+  return [...(seekSeconds > 0 ? seekArguments : []), ...inputArguments];
 }
 
 /** Returns the `setpts` expression that moves the stream position `startMs` to timestamp 0. */

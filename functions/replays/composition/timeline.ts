@@ -1,7 +1,7 @@
 import type { StreamHistoryEntry } from "@hatchport/domain";
 
 /** Short enough that a task composes it in a small part of the platform's 30 minutes. */
-export const SEGMENT_DURATION_MS = 2 * 60 * 1000;
+export const MAX_SEGMENT_DURATION_MS = 2 * 60 * 1000;
 
 /** Milliseconds since the stream started; `endMs` is exclusive. */
 export interface Interval {

@@ -7,12 +7,14 @@ import { Pressable, View } from "react-native";
 
 import { Avatar, Icon, Text } from "@/components/core";
 import { MediaImage } from "@/components/media/MediaImage";
+import { useStreamTitle } from "@/hooks/live/useStreamTitle";
 import { useSession } from "@/hooks/useAppContext";
 
 import { LiveBadge } from "./LiveBadge";
 
 export function LiveStreamCard({ stream }: { stream: Stream }): ReactElement {
   const { t } = useTranslation();
+  const title = useStreamTitle(stream);
   const isOwn = useSession().userId === stream.hostId;
   const { pinnedItem } = stream;
   const names = stream.stageUserIds.map((userId) => stream.stageNames[userId]).join(", ");
@@ -27,7 +29,7 @@ export function LiveStreamCard({ stream }: { stream: Stream }): ReactElement {
         <View className="flex-1 items-start gap-2">
           <LiveBadge viewerCount={stream.viewerCount} />
           <Text variant="title" color="on-stage" numberOfLines={2} className="max-w-full">
-            {stream.title}
+            {title.text}
           </Text>
         </View>
         {pinnedItem?.imageUrl && (

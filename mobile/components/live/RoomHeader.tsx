@@ -1,15 +1,16 @@
 import type { Stream } from "@hatchport/domain";
-import { router } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Avatar, IconButton, Text } from "@/components/core";
+import { useStreamTitle } from "@/hooks/live/useStreamTitle";
 import { navigateBack } from "@/utils/navigation";
 
 import { LiveBadge } from "./LiveBadge";
 import { StageButton } from "./StageButton";
+import { StreamInfoButton } from "./StreamInfoButton";
 
 interface RoomHeaderProps {
   stream: Stream;
@@ -19,24 +20,20 @@ interface RoomHeaderProps {
 
 export function RoomHeader({ stream, onEnd }: RoomHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const title = useStreamTitle(stream);
   return (
     <View className="flex-row items-center gap-2 py-2 pl-3 pr-2">
-      <Pressable
-        role="button"
-        accessibilityHint={t("chat.viewTrader")}
-        onPress={() => router.push(`/trader/${stream.hostId}`)}
-        className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-70"
-      >
+      <StreamInfoButton stream={stream}>
         <Avatar trader={stream.host} size={38} />
         <View className="flex-1">
           <Text variant="strong" color="on-stage" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {stream.host.displayName}
           </Text>
           <Text variant="caption" color="on-stage-muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {stream.title}
+            {title.text}
           </Text>
         </View>
-      </Pressable>
+      </StreamInfoButton>
       <LiveBadge viewerCount={stream.viewerCount} />
       {onEnd ? (
         <StageButton label={t("live.controls.end")} onPress={onEnd} />

@@ -5,10 +5,12 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Avatar, Card, Icon, Text } from "@/components/core";
+import { useStreamTitle } from "@/hooks/live/useStreamTitle";
 import { useLanguage } from "@/hooks/useLanguage";
 import { formatInstant } from "@/utils/dateFormat";
 
 export function ScheduledStreamCard({ stream }: { stream: Stream }): ReactElement {
+  const title = useStreamTitle(stream);
   const language = useLanguage();
   return (
     <Card>
@@ -27,7 +29,7 @@ export function ScheduledStreamCard({ stream }: { stream: Stream }): ReactElemen
             </Text>
           </View>
           <Text variant="heading" numberOfLines={2}>
-            {stream.title}
+            {title.text}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {stream.host.displayName} · {LANGUAGES[stream.sourceLang].nativeName}

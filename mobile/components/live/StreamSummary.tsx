@@ -1,10 +1,11 @@
-import { LANGUAGES, type Stream } from "@hatchport/domain";
-import { router } from "expo-router";
+import type { Stream } from "@hatchport/domain";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar, Card, ListRow, StatusPill, Text } from "@/components/core";
+import { Card, StatusPill, Text } from "@/components/core";
+import { useStreamTitle } from "@/hooks/live/useStreamTitle";
+
+import { HostRow } from "./HostRow";
 
 interface StreamSummaryProps {
   stream: Stream;
@@ -14,24 +15,19 @@ interface StreamSummaryProps {
 
 /** Stands in for the stage before and after a stream, with the way to its host's page. */
 export function StreamSummary({ stream, status, hint }: StreamSummaryProps): ReactElement {
-  const { t } = useTranslation();
+  const title = useStreamTitle(stream);
   return (
     <Card>
       <View className="items-center gap-3 bg-stage px-6 py-12">
         <StatusPill tone="accent" label={status} />
         <Text role="heading" variant="title" color="on-stage" className="max-w-full text-center">
-          {stream.title}
+          {title.text}
         </Text>
         <Text variant="detail" color="on-stage-muted" className="text-center">
           {hint}
         </Text>
       </View>
-      <ListRow
-        leading={<Avatar trader={stream.host} />}
-        title={stream.host.displayName}
-        hint={`${t("live.host")} · ${LANGUAGES[stream.sourceLang].nativeName}`}
-        onPress={() => router.push(`/trader/${stream.hostId}`)}
-      />
+      <HostRow stream={stream} />
     </Card>
   );
 }

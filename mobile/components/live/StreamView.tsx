@@ -1,6 +1,7 @@
 import type { InventoryItem, Stream } from "@hatchport/domain";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { OfferSheet } from "@/components/offers/OfferSheet";
@@ -15,9 +16,10 @@ import { ScheduledStream } from "./ScheduledStream";
 import { StreamingUnavailable } from "./StreamingUnavailable";
 
 function LiveStream({ stream, ...sellingActions }: SellingActions & { stream: Stream }): ReactElement {
+  const { t } = useTranslation();
   const { stageTransport } = usePorts();
   const isTopmost = useIsTopmostRoom();
-  if (!stageTransport) return <StreamingUnavailable title={stream.title} />;
+  if (!stageTransport) return <StreamingUnavailable title={t("tabs.live")} />;
   if (!isTopmost) return <View className="flex-1 bg-stage" />;
   return <LiveRoom stream={stream} transport={stageTransport} {...sellingActions} />;
 }

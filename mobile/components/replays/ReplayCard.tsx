@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Avatar, Card, Icon, Spinner, StatusPill, Text } from "@/components/core";
+import { useStreamTitle } from "@/hooks/live/useStreamTitle";
 import { useSession } from "@/hooks/useAppContext";
 import { useLanguage } from "@/hooks/useLanguage";
 import { formatInstant } from "@/utils/dateFormat";
@@ -17,6 +18,7 @@ import { RetryReplayButton } from "./RetryReplayButton";
 /** An ended stream in a list: its poster and duration, or the state of its replay. */
 export function ReplayCard({ stream }: { stream: Stream }): ReactElement {
   const { t } = useTranslation();
+  const title = useStreamTitle(stream);
   const { userId } = useSession();
   const language = useLanguage();
   const { replay } = stream;
@@ -41,7 +43,7 @@ export function ReplayCard({ stream }: { stream: Stream }): ReactElement {
         <View className="flex-1 gap-2">
           {status && <StatusPill label={status.label} tone={status.tone} className="self-start" />}
           <Text variant="heading" numberOfLines={2}>
-            {stream.title}
+            {title.text}
           </Text>
           <View className="flex-row items-center gap-2">
             <Avatar trader={stream.host} size={34} />

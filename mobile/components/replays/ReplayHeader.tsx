@@ -1,11 +1,12 @@
 import type { Stream } from "@hatchport/domain";
-import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Avatar, IconButton, Text } from "@/components/core";
+import { IconButton, Text } from "@/components/core";
+import { StreamInfoButton } from "@/components/live/StreamInfoButton";
+import { useStreamTitle } from "@/hooks/live/useStreamTitle";
 import { useLanguage } from "@/hooks/useLanguage";
 import { formatInstant } from "@/utils/dateFormat";
 import { navigateBack } from "@/utils/navigation";
@@ -14,26 +15,21 @@ import { DeleteReplayButton } from "./DeleteReplayButton";
 
 export function ReplayHeader({ stream }: { stream: Stream }): ReactElement {
   const { t } = useTranslation();
+  const title = useStreamTitle(stream);
   const date = formatInstant(stream.startedAt ?? stream.createdAt, "date", useLanguage());
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-2">
       <IconButton icon={ArrowLeft} label={t("common.back")} color="on-stage" onPress={navigateBack} />
-      <Pressable
-        role="button"
-        accessibilityHint={t("chat.viewTrader")}
-        onPress={() => router.push(`/trader/${stream.hostId}`)}
-        className="min-h-11 flex-1 flex-row items-center gap-2.5 pr-1 active:opacity-70"
-      >
-        <Avatar trader={stream.host} size={36} />
-        <View className="flex-1">
-          <Text variant="strong" color="on-stage" numberOfLines={1}>
-            {stream.title}
+      <StreamInfoButton stream={stream}>
+        <View className="flex-1 py-2 pr-1">
+          <Text variant="strong" color="on-stage" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            {title.text}
           </Text>
-          <Text variant="caption" color="on-stage-muted" numberOfLines={1}>
+          <Text variant="caption" color="on-stage-muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {stream.host.displayName} · {date}
           </Text>
         </View>
-      </Pressable>
+      </StreamInfoButton>
       <DeleteReplayButton stream={stream} color="on-stage" />
     </View>
   );

@@ -42,6 +42,22 @@ async function simulateHostAbsence(streamId: string, absenceMs: number) {
   );
 }
 
+/** Postdates the heartbeat, so that the backend's own sweep finds no expired lease first. */
+async function simulateHostReturn(streamId: string, absenceMs: number) {
+  const { startedAt } = await readStream(streamId);
+  await recordHostHeartbeat(
+    ports,
+    host.userId,
+    streamId,
+    startedAt! + HOST_HEARTBEAT_INTERVAL_MS + absenceMs,
+  );
+}
+
+/** Waits for the one write to a new stream that the server makes in the background. */
+function waitForTitleTranslation(streamId: string) {
+  return expect.poll(() => readStream(streamId)).toHaveProperty("titleTranslation");
+}
+
 async function scheduleStream(scheduledAt = Date.now() + 3_600_000) {
   const streamId = randomUUID();
   await sendStreamCommand(host, streamId, { type: "schedule", ...DETAILS, scheduledAt });
@@ -62,15 +78,13 @@ describe("an absent host", () => {
 
   test("carries on after 59 s", async () => {
     const streamId = await startStream(host);
-    const { startedAt } = await readStream(streamId);
-    await recordHostHeartbeat(ports, host.userId, streamId, startedAt! + HOST_HEARTBEAT_INTERVAL_MS + 59_000);
+    await simulateHostReturn(streamId, 59_000);
     expect((await readStream(streamId)).state).toBe("live");
   });
 
   test("cannot revive the stream by returning before the sweep", async () => {
     const streamId = await startStream(host);
-    await simulateHostAbsence(streamId, 61_000);
-    await sendStreamCommand(host, streamId, { type: "heartbeat" });
+    await simulateHostReturn(streamId, 61_000);
     expect((await readStream(streamId)).state).toBe("ended");
   });
 });
@@ -101,6 +115,7 @@ describe("the audience", () => {
 
   test("a heartbeat that changes nothing does not write the stream", async () => {
     const streamId = await startStream(host);
+    await waitForTitleTranslation(streamId);
     const before = await getStreamRef(streamId).get();
     await sendStreamCommand(host, streamId, { type: "heartbeat" });
     expect((await getStreamRef(streamId).get()).updateTime).toEqual(before.updateTime);
@@ -179,6 +194,7 @@ describe("a scheduled stream", () => {
 
   test("is deleted when it is long overdue", async () => {
     const [overdueId, upcomingId] = [await scheduleStream(), await scheduleStream()];
+    await waitForTitleTranslation(overdueId);
     await getStreamRef(overdueId).update({
       scheduledAt: Timestamp.fromMillis(Date.now() - SCHEDULE_GRACE_PERIOD_MS - 1),
     });

@@ -9,7 +9,9 @@ import { runReplayTask } from "@hatchport/functions/replays/runReplayTask";
 import { afterEach, expect, test, vi } from "vitest";
 
 import { createAccount } from "../../support/accounts";
-import { createEndedStream, listStoredNames } from "../../support/replays/endedStreams";
+import { PULSE_DURATION_MS, RED } from "../../support/replays/clips";
+import { decodeReplay } from "../../support/replays/decodedReplay";
+import { createEndedStream, getReplayFile, listStoredNames } from "../../support/replays/endedStreams";
 import { readStream } from "../../support/streams";
 
 const ports = createDevServerPorts();
@@ -24,15 +26,13 @@ async function readReplay(streamId: string) {
   return (await readStream(streamId)).replay;
 }
 
+function buildPreparingReplay(segmentCount: number): PreparingReplay {
+  return { state: "preparing", segmentCount, composedSegmentIndexes: [], updatedAt: Date.now() };
+}
+
 /** Returns the first task of a replay that is being prepared, without enqueuing it. */
 async function createSegmentTask() {
-  const replay: PreparingReplay = {
-    state: "preparing",
-    segmentCount: 1,
-    composedSegmentIndexes: [],
-    updatedAt: Date.now(),
-  };
-  const streamId = await createEndedStream(await createAccount(), { replay });
+  const streamId = await createEndedStream(await createAccount(), { replay: buildPreparingReplay(1) });
   return { type: "segment", streamId, segmentIndex: 0 } as const;
 }
 
@@ -44,6 +44,26 @@ test("starting a replay twice leaves one file, one poster and no recordings", as
 
   await expect.poll(() => readReplay(streamId)).toMatchObject({ state: "ready", durationMs: 400 });
   await expect.poll(() => listStoredNames(streamId)).toEqual(["poster.jpg", "replay.mp4"]);
+});
+
+test("the task queue joins the picture and sound of three segments in order", async () => {
+  // Each segment of one second has its pulse at a different offset.
+  const pulseTimesMs = [100, 1400, 2700];
+  const streamId = await createEndedStream(await createAccount(), {
+    durationMs: 3000,
+    replay: buildPreparingReplay(3),
+    pulseTimesMs,
+  });
+
+  await startReplay(ports, streamId);
+
+  await expect.poll(() => readReplay(streamId)).toMatchObject({ state: "ready" });
+  const replay = await decodeReplay(getReplayFile(await readStream(streamId)));
+  expect(replay.videoDurationMs).toBe(3000);
+  for (const timeMs of pulseTimesMs.map((startMs) => startMs + PULSE_DURATION_MS / 2)) {
+    expect(replay.findColor(timeMs, [255, 255, 255]), `picture at ${timeMs} ms`).toBeDefined();
+    expect(replay.getToneLevel(timeMs, RED.toneHz), `sound at ${timeMs} ms`).toBeGreaterThan(0.2);
+  }
 });
 
 test("tasks that are delivered again leave a ready replay unchanged", async () => {

@@ -20,12 +20,13 @@ interface EndedStreamOptions {
   isRecorded?: boolean;
   replay?: ReplayInfo;
   pins?: Pick<StreamHistoryEntry, "offsetMs" | "pinnedItem">[];
+  pulseTimesMs?: number[];
 }
 
 /** Stores an ended stream with `host` alone on stage, and returns its id. No composition is started. */
 export async function createEndedStream(
   host: TraderAccount,
-  { durationMs = 400, isRecorded = true, replay, pins = [] }: EndedStreamOptions = {},
+  { durationMs = 400, isRecorded = true, replay, pins = [], pulseTimesMs }: EndedStreamOptions = {},
 ) {
   const streamId = randomUUID();
   const startedAt = Date.now() - durationMs;
@@ -48,7 +49,7 @@ export async function createEndedStream(
   }
   if (isRecorded) {
     await runInTemporaryDirectory(async (directory) => {
-      const clip = await createClip(directory, RED, { startMs: 0, endMs: durationMs });
+      const clip = await createClip(directory, RED, { startMs: 0, endMs: durationMs, pulseTimesMs });
       const storePath = getRecordingPath(streamId, host.id, startedAt);
       await createDevRecordingStore().uploadFile(path.join(directory, clip.path), storePath);
     });
