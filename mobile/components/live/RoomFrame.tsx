@@ -6,7 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { KeyboardAvoider } from "@/components/core";
-import { usePalette } from "@/hooks/usePalette";
+import { PALETTES } from "@/constants/tokens";
+
+const [CLEAR, TRANSLUCENT, DARK] = ["00", "B3", "E6"].map((alpha) => PALETTES.dark.stage + alpha);
 
 interface RoomFrameProps {
   stage: ReactNode;
@@ -28,10 +30,8 @@ export function RoomFrame({
 }: RoomFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const stageColor = usePalette().stage;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const [clear, translucent, dark] = ["00", "B3", "E6"].map((alpha) => stageColor + alpha);
   const tiledStageStyle = { top: headerHeight, height: overlayHeight, left: 4, right: 4 };
   return (
     <View className="flex-1 bg-stage">
@@ -45,7 +45,7 @@ export function RoomFrame({
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
         >
           <LinearGradient
-            colors={[dark, translucent, clear]}
+            colors={[DARK, TRANSLUCENT, CLEAR]}
             locations={[0, 0.7, 1]}
             style={StyleSheet.absoluteFill}
           />
@@ -55,7 +55,7 @@ export function RoomFrame({
           {overlay}
         </View>
         <View className="gap-2 px-3 pt-2" style={{ paddingBottom: insets.bottom + 8 }}>
-          <LinearGradient colors={[clear, translucent, dark]} style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={[CLEAR, TRANSLUCENT, DARK]} style={StyleSheet.absoluteFill} />
           {footer}
         </View>
       </KeyboardAvoider>
