@@ -13,7 +13,7 @@ export function createFunctions(ports: ServerPorts): FunctionGroup {
     ...createAccountFunctions(ports),
     ...createChatFunctions(ports),
     ...createDealFunctions(ports),
-    ...createInventoryFunctions(),
+    ...createInventoryFunctions(ports),
     ...createLiveFunctions(ports),
     ...createReplayFunctions(ports),
   };

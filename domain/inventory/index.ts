@@ -1,4 +1,5 @@
 export * from "./csv";
+export * from "./descriptionTranslation";
 export * from "./item";
 export * from "./itemForm";
 export * from "./itemWrite";

@@ -1,9 +1,15 @@
-import { ACTIVE_DEAL_STATUSES, decodeDocument, type Deal, type DeletionResult, type InventoryItem } from "@hatchport/domain";
+import {
+  ACTIVE_DEAL_STATUSES,
+  decodeDocument,
+  type Deal,
+  type DeletionResult,
+  type InventoryItem,
+} from "@hatchport/domain";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import { getDatabase } from "../common/firestore";
 import { readOwnItems } from "./readOwnItems";
-import { getItemNoteRef, getItemRef } from "./references";
+import { getItemNoteRef, getItemRef, getItemTranslationRef } from "./references";
 
 type DealItems = Pick<Deal, "id" | "itemIds">;
 
@@ -31,7 +37,7 @@ async function readActiveSales(transaction: Transaction, sellerId: string): Prom
   return docs.map(decodeDocument<DealItems>);
 }
 
-/** Replaces each item that is in no active deal with a tombstone, and erases its private note. */
+/** Replaces each item that is in no active deal with a tombstone, and erases its note and translations. */
 export function deleteItems(ownerId: string, itemIds: string[]): Promise<DeletionResult> {
   return getDatabase().runTransaction(async (transaction) => {
     const [items, notes, activeSales] = await Promise.all([
@@ -46,6 +52,7 @@ export function deleteItems(ownerId: string, itemIds: string[]): Promise<Deletio
       if (dealItemIds.has(id)) return;
       transaction.set(getItemRef(id), { ...TOMBSTONE_FIELDS, ownerId, currency, updatedAt });
       if (notes[index].exists) transaction.set(notes[index].ref, { text: "", updatedAt });
+      transaction.delete(getItemTranslationRef(ownerId, id));
     });
     return {
       blockedItemIds: itemIds.filter((id) => dealItemIds.has(id)),

@@ -9,3 +9,7 @@ export function getItemRef(itemId: string): DocumentReference {
 export function getItemNoteRef(ownerId: string, itemId: string): DocumentReference {
   return getDatabase().doc(`users/${ownerId}/itemNotes/${itemId}`);
 }
+
+export function getItemTranslationRef(ownerId: string, itemId: string): DocumentReference {
+  return getDatabase().doc(`users/${ownerId}/itemTranslations/${itemId}`);
+}

@@ -10,6 +10,13 @@ export interface TranslatedTextState {
   setPrefersTranslation(prefersTranslation: boolean): void;
 }
 
+/** The state of a text whose translation the app requests, instead of receiving it with the text. */
+export interface OnDemandTranslation extends TranslatedTextState {
+  isTranslating: boolean;
+  canRequest: boolean;
+  requestTranslation(): void;
+}
+
 /** Chooses between a text and its translation. The author of a text always sees the original. */
 export function useTranslatedText(
   original: string,

@@ -1,11 +1,10 @@
 import type { Message } from "@hatchport/domain";
 import { clsx } from "clsx";
-import Languages from "lucide-react-native/icons/languages";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { InlineAction, LinkedText, Text, TranslationToggle } from "@/components/core";
+import { LinkedText, TranslationControls } from "@/components/core";
 import type { TranslationQueue } from "@/hooks/chat/useChatHistory";
 import { useMessageTranslation } from "@/hooks/chat/useMessageTranslation";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -41,20 +40,7 @@ export function TextBubble({ message, isOwn, translationQueue }: TextBubbleProps
         {translation.text}
       </LinkedText>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        {translation.isTranslating ? (
-          <Text variant="caption" color="muted" className="py-px">
-            {t("translation.pending")}
-          </Text>
-        ) : (
-          <TranslationToggle state={translation} />
-        )}
-        {translation.canRequest && (
-          <InlineAction
-            icon={Languages}
-            label={t("translation.translate")}
-            onPress={translation.requestTranslation}
-          />
-        )}
+        <TranslationControls translation={translation} />
         <View className="ml-auto">
           <DeliveryStatus message={message} isOwn={isOwn} color={isOwn ? "on-primary" : "muted"} />
         </View>

@@ -4,7 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useTranslatedText, type TranslatedTextState } from "@/hooks/useTranslatedText";
+import {
+  useTranslatedText,
+  type OnDemandTranslation,
+  type TranslatedTextState,
+} from "@/hooks/useTranslatedText";
 
 import { InlineAction } from "./InlineAction";
 import { LinkedText } from "./LinkedText";
@@ -27,6 +31,30 @@ export function TranslationToggle({ state }: { state: TranslatedTextState }): Re
       label={state.isShowingTranslation ? t("translation.showOriginal") : t("translation.showTranslation")}
       onPress={() => state.setPrefersTranslation(!state.isShowingTranslation)}
     />
+  );
+}
+
+/** The progress, toggle and "Translate" action of an on-demand translation. The parent lays them out. */
+export function TranslationControls({ translation }: { translation: OnDemandTranslation }): ReactElement {
+  const { t } = useTranslation();
+  if (translation.isTranslating) {
+    return (
+      <Text variant="caption" color="muted" className="py-px">
+        {t("translation.pending")}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <TranslationToggle state={translation} />
+      {translation.canRequest && (
+        <InlineAction
+          icon={Languages}
+          label={t("translation.translate")}
+          onPress={translation.requestTranslation}
+        />
+      )}
+    </>
   );
 }
 

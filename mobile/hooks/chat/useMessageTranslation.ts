@@ -6,19 +6,13 @@ import type { TranslationQueue } from "@/services/chat/translationQueue";
 
 import { useProfile } from "../useAppContext";
 import { useIsOnline } from "../useIsOnline";
-import { useTranslatedText, type TranslatedTextState } from "../useTranslatedText";
+import { useTranslatedText, type OnDemandTranslation } from "../useTranslatedText";
 
 /** How long after sending a message is left to the server's trigger before it is requested on demand. */
 const TRIGGER_GRACE_MS = 30_000;
 
-export interface MessageTranslation extends TranslatedTextState {
-  isTranslating: boolean;
-  canRequest: boolean;
-  requestTranslation(): void;
-}
-
 /** The text of a rendered message. With auto-translate on, a missing translation is requested once. */
-export function useMessageTranslation(message: Message, queue: TranslationQueue): MessageTranslation {
+export function useMessageTranslation(message: Message, queue: TranslationQueue): OnDemandTranslation {
   const profile = useProfile();
   const isOnline = useIsOnline();
   const state = useTranslatedText(message.body, message, message.senderId === profile.id);

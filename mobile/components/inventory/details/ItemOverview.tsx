@@ -5,11 +5,20 @@ import { View } from "react-native";
 
 import { DetailPanel, DetailRow, LinkedText, Text } from "@/components/core";
 import { useItemTexts } from "@/hooks/inventory/useItemTexts";
+import { useProfile } from "@/hooks/useAppContext";
 import { useLanguage } from "@/hooks/useLanguage";
 import { formatCalendarDate } from "@/utils/dateFormat";
 
 import { ItemStatusPill } from "../ItemStatusPill";
 import { ItemGallery } from "./ItemGallery";
+import { TranslatedDescription } from "./TranslatedDescription";
+
+function ItemDescription({ item }: { item: InventoryItem }): ReactElement | null {
+  const isOwn = useProfile().id === item.ownerId;
+  if (!item.description) return null;
+  if (isOwn) return <LinkedText color="secondary">{item.description}</LinkedText>;
+  return <TranslatedDescription itemId={item.id} ownerId={item.ownerId} description={item.description} />;
+}
 
 /** Everything about an item that both its owner and a buyer see. */
 export function ItemOverview({ item }: { item: InventoryItem }): ReactElement {
@@ -41,7 +50,7 @@ export function ItemOverview({ item }: { item: InventoryItem }): ReactElement {
           <ItemStatusPill item={item} />
         </View>
       </View>
-      {item.description ? <LinkedText color="secondary">{item.description}</LinkedText> : null}
+      <ItemDescription item={item} />
       <DetailPanel>
         {details.map(([field, value]) =>
           value ? <DetailRow key={field} label={t(`inventory.fields.${field}`)} value={value} /> : null,
