@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal } from "react-native";
+
+import { TransparentModal } from "./TransparentModal";
 
 export interface DialogLayerProps {
   title: string;
@@ -7,7 +8,7 @@ export interface DialogLayerProps {
   children: ReactNode;
 }
 
-/** Covers the window. `Modal` handles Android's back button, and focus and Escape in a browser. */
+/** Covers the window. The modal handles Android's back button, and focus and Escape in a browser. */
 export function DialogLayer({ title, ...props }: DialogLayerProps): ReactElement {
-  return <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} {...props} />;
+  return <TransparentModal animationType="none" aria-label={title} {...props} />;
 }

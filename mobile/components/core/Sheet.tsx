@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "@/hooks/useDiscardGuard";
@@ -11,6 +11,7 @@ import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./KeyboardAvoider";
 import { OverlayHost } from "./OverlayHost";
 import { Text } from "./Text";
+import { TransparentModal } from "./TransparentModal";
 
 interface SheetProps {
   title: string;
@@ -45,16 +46,7 @@ export function Sheet({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      visible={isOpen}
-      onRequestClose={requestClose}
-      onDismiss={onDismiss}
-    >
+    <TransparentModal aria-label={title} visible={isOpen} onRequestClose={requestClose} onDismiss={onDismiss}>
       <KeyboardAvoider bottomInset={insets.bottom} className="flex-1 bg-black/50">
         <Pressable
           aria-hidden
@@ -90,6 +82,6 @@ export function Sheet({
         </View>
       </KeyboardAvoider>
       {isOpen && <OverlayHost />}
-    </Modal>
+    </TransparentModal>
   );
 }

@@ -37,3 +37,4 @@ export * from "./TextInput";
 export * from "./Toast";
 export * from "./tones";
 export * from "./TranslatedText";
+export * from "./TransparentModal";

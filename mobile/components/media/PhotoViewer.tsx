@@ -6,11 +6,11 @@ import Share from "lucide-react-native/icons/share";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton, OverlayHost, Text } from "@/components/core";
+import { IconButton, OverlayHost, Text, TransparentModal } from "@/components/core";
 import { useOpenStoredFile } from "@/hooks/media/useMediaFile";
 import type { SwipeDirection } from "@/hooks/media/useZoomGesture";
 
@@ -40,14 +40,7 @@ export function PhotoViewer({ urls, initialIndex = 0, label, onClose }: PhotoVie
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <TransparentModal aria-label={label} onRequestClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView>
@@ -98,6 +91,6 @@ export function PhotoViewer({ urls, initialIndex = 0, label, onClose }: PhotoVie
         </View>
       </GestureHandlerRootView>
       <OverlayHost />
-    </Modal>
+    </TransparentModal>
   );
 }
