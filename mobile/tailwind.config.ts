@@ -3,7 +3,18 @@ import path from "node:path";
 import type { Config } from "tailwindcss";
 import plugin from "tailwindcss/plugin";
 
-import { FONT_FAMILIES, GUTTER, MAX_COLUMN_WIDTH, PALETTES, RADII, type Palette } from "./constants/tokens";
+import {
+  CSS_VARIABLE_PALETTE,
+  FONT_FAMILIES,
+  GUTTER,
+  MAX_COLUMN_WIDTH,
+  PALETTES,
+  RADII,
+  type Palette,
+} from "./constants/tokens";
+
+/** Unless Noto is named, Chromium on Linux has no bold kana or Han in a Latin page. Phones ignore these. */
+const BROWSER_FALLBACK_FONTS = ['"Noto Sans CJK JP"', "sans-serif"];
 
 function toCssVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]));
@@ -17,8 +28,10 @@ const config: Config = {
   presets: [require("nativewind/preset")],
   theme: {
     extend: {
-      colors: Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--color-${name})`])),
-      fontFamily: FONT_FAMILIES,
+      colors: CSS_VARIABLE_PALETTE,
+      fontFamily: Object.fromEntries(
+        Object.entries(FONT_FAMILIES).map(([name, family]) => [name, [family, ...BROWSER_FALLBACK_FONTS]]),
+      ),
       borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
       spacing: { gutter: `${GUTTER}px` },
       maxWidth: { column: `${MAX_COLUMN_WIDTH}px` },

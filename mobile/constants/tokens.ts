@@ -64,6 +64,11 @@ const DARK_COLORS: Palette = {
 
 export const PALETTES: Record<"light" | "dark", Palette> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+/** Each colour as a reference to the CSS variable that Tailwind sets from `PALETTES`. */
+export const CSS_VARIABLE_PALETTE = Object.fromEntries(
+  Object.keys(LIGHT_COLORS).map((name) => [name, `var(--color-${name})`]),
+) as Palette;
+
 /** One family per weight, because Android cannot select a weight within a font loaded at run time. */
 export const FONT_FAMILIES = {
   sans: "Mulish_500Medium",

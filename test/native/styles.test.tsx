@@ -7,7 +7,7 @@ import { colorScheme } from "nativewind";
 import { Platform, StyleSheet } from "react-native";
 import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
 
-import { KeyboardAvoider } from "@/components/core";
+import { KeyboardAvoider, Text } from "@/components/core";
 import { FONT_FAMILIES, PALETTES } from "@/constants/tokens";
 
 import { renderControl } from "./support/controls";
@@ -49,6 +49,12 @@ test.each(["light", "dark"] as const)("colour classes resolve to the %s palette"
 test("font classes resolve to a loaded family", async () => {
   await renderApp(`/chat/${CONVERSATION_ID}`);
   expect(getStyle("composer")).toMatchObject({ fontFamily: FONT_FAMILIES.sans, fontSize: 16 });
+});
+
+test("bold text sets no fontWeight, which would replace its family on Android", () => {
+  renderControl(<Text testID="title" variant="title" />);
+  expect(getStyle("title").fontFamily).toBe(FONT_FAMILIES.display);
+  expect(getStyle("title")).not.toHaveProperty("fontWeight");
 });
 
 test("KeyboardAvoider passes its classes to the native view", () => {

@@ -2,14 +2,20 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
+/**
+ * The bold families have no Japanese or Chinese, and a browser needs the weight to choose a bold fallback.
+ * It is web-only, because a `fontWeight` makes Android replace a font loaded at run time with its own.
+ */
+const BOLD_FALLBACK = "web:font-bold web:[font-synthesis:none]";
+
 const VARIANT_CLASSES = {
-  display: "font-display text-[30px] leading-[42px]",
-  title: "font-display text-[22px] leading-[30px]",
-  heading: "font-strong text-[17px] leading-[23px]",
+  display: `font-display text-[30px] leading-[42px] ${BOLD_FALLBACK}`,
+  title: `font-display text-[22px] leading-[30px] ${BOLD_FALLBACK}`,
+  heading: `font-strong text-[17px] leading-[23px] ${BOLD_FALLBACK}`,
   body: "font-sans text-[16px] leading-[22px]",
-  strong: "font-strong text-[15px] leading-[21px]",
+  strong: `font-strong text-[15px] leading-[21px] ${BOLD_FALLBACK}`,
   detail: "font-sans text-[15px] leading-[21px]",
-  label: "font-strong text-[13px] leading-[18px]",
+  label: `font-strong text-[13px] leading-[18px] ${BOLD_FALLBACK}`,
   caption: "font-sans text-[13px] leading-[18px]",
 };
 
