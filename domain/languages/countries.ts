@@ -1,15 +1,19 @@
 import * as z from "zod";
 
 import { LANGUAGES, type Language } from "./languageTable";
+import { SHORT_COUNTRY_NAMES } from "./shortCountryNames";
 
 export const COUNTRY_CODES: string[] = Object.keys(LANGUAGES.en.regions.countries);
 export const countrySchema = z.enum(COUNTRY_CODES, "required");
 
-/** Reads bundled ISO 3166 data, because Hermes has no `Intl.DisplayNames`. */
+/** Returns a country's names, the usual one first. The data is bundled, as Hermes has no `Intl.DisplayNames`. */
+export function getCountryNames(countryCode: string, language: Language): string[] {
+  const isoNames: Record<string, string | string[]> = LANGUAGES[language].regions.countries;
+  return [SHORT_COUNTRY_NAMES[language]?.[countryCode] ?? [], isoNames[countryCode] ?? countryCode].flat();
+}
+
 export function getCountryName(countryCode: string, language: Language): string {
-  const names: Record<string, string | string[]> = LANGUAGES[language].regions.countries;
-  const name = names[countryCode] ?? countryCode;
-  return Array.isArray(name) ? name[0] : name;
+  return getCountryNames(countryCode, language)[0];
 }
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - "A".charCodeAt(0);

@@ -1,4 +1,10 @@
-import { COUNTRY_CODES, DEFAULT_LANGUAGE, getCountryFlag, getCountryName } from "@hatchport/domain";
+import {
+  COUNTRY_CODES,
+  DEFAULT_LANGUAGE,
+  getCountryFlag,
+  getCountryName,
+  getCountryNames,
+} from "@hatchport/domain";
 import { useMemo } from "react";
 
 import { useLanguage } from "./useLanguage";
@@ -13,7 +19,9 @@ export function useCountryOptions(): { value: string; label: string; keywords: s
       .map(({ code, name }) => ({
         value: code,
         label: `${getCountryFlag(code)} ${name}`,
-        keywords: `${code} ${getCountryName(code, DEFAULT_LANGUAGE)}`,
+        keywords: [code, ...getCountryNames(code, language), ...getCountryNames(code, DEFAULT_LANGUAGE)].join(
+          " ",
+        ),
       }));
   }, [language]);
 }

@@ -15,7 +15,7 @@ import {
   NoMatches,
   SearchField,
 } from "@/components/core";
-import { useChats, type ChatSummary } from "@/hooks/chat/useConversations";
+import { useChats, useHasNoChats, type ChatSummary } from "@/hooks/chat/useConversations";
 
 function renderChat({ item }: { item: ChatSummary }): ReactElement {
   return <ChatListRow chat={item} />;
@@ -30,15 +30,17 @@ export default function ChatsScreen(): ReactElement {
     label: t("newChat.title"),
     onPress: () => router.push("/new-chat"),
   };
-  const hasNoChats = chats.data?.length === 0 && searchText === "";
+  const hasNoChats = useHasNoChats();
   return (
     <View className="flex-1">
-      <SearchField
-        label={t("chat.search")}
-        value={searchText}
-        onChange={setSearchText}
-        className="mx-gutter mb-1 mt-3"
-      />
+      {!hasNoChats && (
+        <SearchField
+          label={t("chat.search")}
+          value={searchText}
+          onChange={setSearchText}
+          className="mx-gutter mb-1 mt-3"
+        />
+      )}
       <LoadableView state={chats}>
         {(rows) => (
           <List

@@ -42,7 +42,7 @@ export function Screen({
       <View className="min-h-14 flex-row items-center gap-1 border-b border-line px-2">
         <IconButton icon={ArrowLeft} label={t("common.back")} onPress={navigateBack} />
         {typeof title === "string" ? (
-          <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+          <Text role="heading" variant="title" numberOfLines={2} className="flex-1 py-1">
             {title}
           </Text>
         ) : (

@@ -28,6 +28,11 @@ export function useChats(searchText: string): LocalList<ChatSummary> {
   );
 }
 
+/** Ignores the search, whose previous rows stay on screen while the next ones load. */
+export function useHasNoChats(): boolean {
+  return useChats("").data?.length === 0;
+}
+
 export function useUnreadChatCount(): number {
   return (
     useLocalQuery({ collections: CHAT_COLLECTIONS, key: ["unreadChatCount"] }, countUnreadChats).data ?? 0
