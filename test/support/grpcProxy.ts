@@ -57,7 +57,8 @@ function forwardCall(
     if (call.closed || call.destroyed) return;
     const hasBody = !("grpc-status" in responseHeaders);
     call.respond(responseHeaders, { endStream: !hasBody, waitForTrailers: hasBody });
-    request.on("data", forwardChunk).on("close", () => call.end());
+    request.on("data", forwardChunk);
+    for (const event of ["end", "close"]) request.on(event, () => call.end());
   });
   request.on("error", () => call.destroy());
   call.on("wantTrailers", () => call.sendTrailers(trailers));
