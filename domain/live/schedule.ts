@@ -20,9 +20,11 @@ export const streamFormSchema = streamDetailsSchema
   .extend({ isScheduled: z.boolean(), date: z.string(), time: z.string() })
   .superRefine(({ isScheduled, date, time }, context) => {
     if (!isScheduled) return;
-    const message = date && time ? findScheduleError(toInstant(date, time), Date.now()) : "required";
-    const isTimeInvalid = date !== "" && (time === "" || dayjs().isSame(date, "day"));
-    if (message) context.addIssue({ code: "custom", path: [isTimeInvalid ? "time" : "date"], message });
+    if (!date) context.addIssue({ code: "custom", path: ["date"], message: "required" });
+    if (!time) context.addIssue({ code: "custom", path: ["time"], message: "required" });
+    const message = date && time && findScheduleError(toInstant(date, time), Date.now());
+    const fieldName = dayjs().isSame(date, "day") ? "time" : "date";
+    if (message) context.addIssue({ code: "custom", path: [fieldName], message });
   })
   .transform(({ isScheduled, date, time, ...details }) => ({
     ...details,

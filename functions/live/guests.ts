@@ -43,7 +43,7 @@ export async function inviteGuest(
 
   if (await findPresence(streamId, userId, Date.now())) return;
   await notifyUser(ports.notifier, invitee, (getText) => ({
-    title: host.displayName,
+    title: getText("live.list.live"),
     body: getText("live.invitation.message", { name: host.displayName }),
     route: `/stream/${streamId}`,
   }));

@@ -94,22 +94,25 @@ test("a viewer sees, hears and reads a host and a guest, from going live until t
   createSpeaker,
   createTrader,
 }) => {
-  const host = await createSpeaker({ displayName: "Hanna Host" });
+  const host = await createSpeaker();
   const guest = await createSpeaker({ displayName: "Gus Guest" });
   const viewer = await createTrader({ language: "de" });
-  const title = `Rack tour ${host.id}`;
   const tiles = viewer.page.getByTestId("stage-tile");
 
   await test.step("the host goes live and is found in the Live tab", async () => {
     await host.page.getByRole("tab", { name: "Live" }).click();
     await clickButton(host.page, "Go live");
-    await host.page.getByRole("textbox", { name: "Title" }).fill(title);
+    await host.page.getByRole("textbox", { name: "Title" }).fill("Welcome to the stream!");
     await clickButton(host.page, "Start stream");
     for (const { page } of [guest, viewer]) {
       await page.getByRole("tab", { name: "Live" }).click();
-      await page.getByTestId("live-stream").filter({ hasText: title }).click();
+      await page.getByTestId("live-stream").filter({ hasText: host.displayName }).click();
     }
     await expectPictureAndSound(tiles.first());
+  });
+
+  await test.step("the title is in the viewer's language", async () => {
+    await expect(viewer.page.getByTestId("stream-info")).toContainText("Willkommen");
   });
 
   await test.step("an approved guest is seen and heard", async () => {

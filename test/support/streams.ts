@@ -21,6 +21,17 @@ export async function startStream(host: Client, details: Partial<StreamDetails> 
   return streamId;
 }
 
+/** Waits for the one write to a new stream that the server makes in the background. */
+export function waitForTitleTranslation(streamId: string) {
+  return new Promise<void>((resolve, reject) => {
+    const unsubscribe = getStreamRef(streamId).onSnapshot((snapshot) => {
+      if (!snapshot.get("titleTranslation")) return;
+      unsubscribe();
+      resolve();
+    }, reject);
+  });
+}
+
 /** Stores a presence dated `at`. The default outlasts any test, so it needs no heartbeat. */
 export async function enterRoom(
   { account }: Pick<Client, "account">,

@@ -13,6 +13,8 @@ const OUTPUT_NAME = "mix.flac";
 
 /** Sound that is this far from its timestamp is padded or cut, which keeps it in step with the picture. */
 const MAX_DRIFT_SECONDS = 0.03;
+/** After a seek, an audio decoder needs some packets before its output is right. */
+const PRE_ROLL_MS = 200;
 
 /** Returns an expression that is not 0 while `userId` is on stage. */
 function getOnStageExpression(periods: StagePeriod[], userId: string, segment: Interval): string {
@@ -39,7 +41,8 @@ function getMixGraph(sources: Source[], periods: StagePeriod[], segment: Interva
     // The silence gives the mix its exact length, also when nobody was recorded.
     `anullsrc=sample_rate=${SAMPLE_RATE}:channel_layout=mono,atrim=end_sample=${(durationMs * SAMPLE_RATE) / 1000}[silence]`,
     ...voiceChains,
-    `[silence]${voiceLabels}amix=inputs=${sources.length + 1}:duration=first:normalize=0,alimiter=level=false`,
+    // Without `latency`, the limiter's look-ahead would start each segment with 5 ms of silence.
+    `[silence]${voiceLabels}amix=inputs=${sources.length + 1}:duration=first:normalize=0,alimiter=level=false:latency=true`,
   ].join(";");
 }
 
@@ -61,7 +64,7 @@ export async function renderAudio(
     async (readable) => {
       await runFfmpeg(directory, [
         ...SOURCE_GLOBAL_ARGUMENTS,
-        ...readable.flatMap((source) => getInputArguments(source, segment.startMs)),
+        ...readable.flatMap((source) => getInputArguments(source, segment.startMs - PRE_ROLL_MS)),
         ...toArguments({ filter_complex: getMixGraph(readable, periods, segment), sample_fmt: "s16" }),
         "-vn",
         OUTPUT_NAME,

@@ -20,7 +20,7 @@ export function CameraPreview({ transport, localMedia }: CameraPreviewProps): Re
   return (
     <View
       testID="camera-preview"
-      className="min-h-60 justify-center overflow-hidden rounded-card bg-stage p-3"
+      className="min-h-[304px] justify-center overflow-hidden rounded-card bg-stage p-3"
     >
       {!media && !error && <Spinner color="on-stage" />}
       <CaptureErrorBanner localMedia={localMedia} />

@@ -12,7 +12,12 @@ export function EndedStream({ stream }: { stream: Stream }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t("tabs.live")} footer={<Button label={t("common.done")} onPress={navigateBack} />}>
-      <StreamSummary stream={stream} status={t("live.ended.status")} hint={t("live.ended.hint")} />
+      <StreamSummary
+        stream={stream}
+        status={t("live.ended.status")}
+        tone="neutral"
+        hint={t("live.ended.hint")}
+      />
       {stream.replay && <ReplayCard stream={stream} />}
     </Screen>
   );

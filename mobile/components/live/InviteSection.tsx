@@ -26,7 +26,8 @@ export function InviteSection({ stream, excludedIds }: InviteSectionProps): Reac
 
   function renderCandidates(traders: (TraderSummary & { id: string })[]): ReactElement | ReactElement[] {
     const candidates = traders.filter(({ id }) => !excludedIds.includes(id));
-    if (candidates.length === 0) {
+    // A match who is listed above, such as the one just invited, still counts as found.
+    if ((isSearching ? traders : candidates).length === 0) {
       return (
         <Text variant="detail" color="muted" className="p-4 text-center">
           {isSearching ? t("common.noMatches.title") : t("live.guests.noViewers")}

@@ -1,11 +1,10 @@
 import type { Stream } from "@hatchport/domain";
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { useVisibleCaptions } from "@/hooks/live/useVisibleCaptions";
 import { useSession } from "@/hooks/useAppContext";
 
+import { CaptionArea } from "./CaptionArea";
 import { CaptionOverlay } from "./CaptionOverlay";
 
 export function LiveCaptions({
@@ -18,23 +17,20 @@ export function LiveCaptions({
   const { userId } = useSession();
   const captions = useVisibleCaptions(stream.id);
   const hasGuests = stream.stageUserIds.length > 1;
-  // In thirds, captions at the bottom would hide the guests' small tiles.
-  const hasGuestRow = hasGuests && stream.layout === "thirds";
   return (
-    <View
-      className={clsx(
-        "pointer-events-none absolute inset-x-3 gap-1 pb-2",
-        hasGuestRow ? "bottom-1/3" : "bottom-0",
-      )}
-    >
-      {captions.map((caption) => (
+    <CaptionArea stage={stream}>
+      {captions.map((caption, index) => (
         <CaptionOverlay
           key={caption.id}
           caption={caption}
-          speakerName={hasGuests ? stream.stageNames[caption.speakerId] : undefined}
+          speakerName={
+            hasGuests && caption.speakerId !== captions[index - 1]?.speakerId
+              ? stream.stageNames[caption.speakerId]
+              : undefined
+          }
           showOriginal={showOriginal || caption.speakerId === userId}
         />
       ))}
-    </View>
+    </CaptionArea>
   );
 }

@@ -40,14 +40,7 @@ export function LiveRoom({ stream, transport, ...sellingActions }: LiveRoomProps
   return (
     <RoomFrame
       isStageFullScreen={stream.stageUserIds.length === 1}
-      stage={
-        <Stage
-          stream={stream}
-          transport={transport}
-          participants={connection.participants}
-          localMedia={localMedia}
-        />
-      }
+      stage={<Stage stream={stream} transport={transport} connection={connection} localMedia={localMedia} />}
       header={<RoomHeader stream={stream} onEnd={role === "host" ? confirmExit : undefined} />}
       overlay={
         <>

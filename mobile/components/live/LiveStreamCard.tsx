@@ -28,7 +28,7 @@ export function LiveStreamCard({ stream }: { stream: Stream }): ReactElement {
       <View className="flex-row gap-3">
         <View className="flex-1 items-start gap-2">
           <LiveBadge viewerCount={stream.viewerCount} />
-          <Text variant="title" color="on-stage" numberOfLines={2} className="max-w-full">
+          <Text variant="heading" color="on-stage" numberOfLines={3} className="max-w-full">
             {title.text}
           </Text>
         </View>

@@ -18,7 +18,9 @@ export function OfferTray({ stream, onClose }: { stream: Stream; onClose(): void
   return (
     <Sheet isOpen title={t("live.offers.title")} onClose={onClose}>
       {deals.length === 0 && (
-        <EmptyState icon={Tag} title={t("live.offers.emptyTitle")} hint={t("live.offers.emptyHint")} />
+        <View className="-mx-gutter">
+          <EmptyState icon={Tag} title={t("live.offers.emptyTitle")} hint={t("live.offers.emptyHint")} />
+        </View>
       )}
       {deals.map((deal) => {
         const counterpart = deal.parties[getCounterpartId(deal, userId)];

@@ -29,15 +29,16 @@ export function PinnedItemRow({ pinnedItem, onMakeOffer, children }: PinnedItemR
   const formatMoney = useMoneyFormat();
   const item = useItem(pinnedItem.itemId).data;
   const { title, priceMinor, currency } = item ? toListingRef(item) : pinnedItem;
+  const hasStatus = item === null || (item && (item.status !== "available" || !item.listed));
   const details = (
     <>
       {item ? (
         <ItemCover item={item} className={COVER_CLASS} />
       ) : (
-        <MediaImage url={undefined} className={COVER_CLASS} />
+        <MediaImage url={item === null ? undefined : pinnedItem.imageUrl} className={COVER_CLASS} />
       )}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={hasStatus ? 1 : 2}>
           {title}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
@@ -46,7 +47,7 @@ export function PinnedItemRow({ pinnedItem, onMakeOffer, children }: PinnedItemR
               {formatMoney(priceMinor, currency)}
             </Text>
           )}
-          {item && (item.status !== "available" || !item.listed) && <ItemStatusPill item={item} />}
+          {item && hasStatus && <ItemStatusPill item={item} />}
           {item === null && <StatusPill tone="neutral" label={t("live.pin.unavailable")} />}
         </View>
       </View>

@@ -10,9 +10,9 @@ import type { StageConnection } from "@/hooks/live/useStageConnection";
 import { getErrorText } from "@/utils/errorText";
 
 import { CaptureErrorBanner } from "./CaptureErrorBanner";
+import { CollapsibleBanner } from "./CollapsibleBanner";
 import { RequestBanner } from "./RequestBanner";
 import { SpeechCaptioner } from "./SpeechCaptioner";
-import { StageBanner } from "./StageBanner";
 import { ViewerBanner } from "./ViewerBanner";
 
 interface RoomBannersProps {
@@ -31,11 +31,11 @@ export function RoomBanners({ stream, role, localMedia, connection }: RoomBanner
     <ScrollView
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      contentContainerClassName="gap-2 px-3 py-2"
+      contentContainerClassName="gap-1 px-1.5 py-0.5"
     >
       <OfflineBanner className="rounded-full" />
       {connection.error && (
-        <StageBanner
+        <CollapsibleBanner
           icon={VideoOff}
           message={getErrorText(connection.error, t)}
           actions={[{ label: t("common.retry"), isPrimary: true, onPress: connection.retry }]}

@@ -28,7 +28,7 @@ export function ScheduledStreamCard({ stream }: { stream: Stream }): ReactElemen
               {formatInstant(stream.scheduledAt ?? stream.createdAt, "dateTime", language)}
             </Text>
           </View>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={3}>
             {title.text}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>

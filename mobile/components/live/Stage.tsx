@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { LocalMediaState } from "@/hooks/live/useLocalMedia";
+import type { StageConnection } from "@/hooks/live/useStageConnection";
 import { useSession } from "@/hooks/useAppContext";
 import type { StageParticipant, StageTransport } from "@/types/stageTransport";
 
@@ -11,17 +12,18 @@ import { StageTileView } from "./StageTileView";
 interface StageProps {
   stream: Stream;
   transport: StageTransport;
-  participants: StageParticipant[];
+  connection: StageConnection;
   localMedia: LocalMediaState;
 }
 
 /** Plays only the users whom the server has on stage, whatever else the transport delivers. */
-export function Stage({ stream, transport, participants, localMedia }: StageProps): ReactElement {
+export function Stage({ stream, transport, connection, localMedia }: StageProps): ReactElement {
   const session = useSession();
   const tiles = getStageTiles(stream.layout, stream.stageUserIds.length);
 
   function findParticipant(userId: string): StageParticipant | undefined {
-    if (userId !== session.userId) return participants.find((participant) => participant.userId === userId);
+    if (userId !== session.userId)
+      return connection.participants.find((participant) => participant.userId === userId);
     const { media, isMicrophoneEnabled, isCameraEnabled } = localMedia;
     return media && { userId, media, isMicrophoneEnabled, isCameraEnabled };
   }
@@ -36,6 +38,7 @@ export function Stage({ stream, transport, participants, localMedia }: StageProp
           trader={{ displayName: stream.stageNames[userId], country: "" }}
           participant={findParticipant(userId)}
           isLocal={userId === session.userId}
+          isMediaExpected={!(userId === session.userId ? localMedia : connection).error}
           isFullScreen={tiles.length === 1}
         />
       ))}

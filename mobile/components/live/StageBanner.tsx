@@ -8,9 +8,10 @@ import { Icon, IconButton, Text } from "@/components/core";
 
 import { StageButton, type StageButtonProps } from "./StageButton";
 
-interface StageBannerProps {
+export interface StageBannerProps {
   icon: LucideIcon;
   message: string;
+  hint?: string;
   actions?: StageButtonProps[];
   onDismiss?(): void;
   children?: ReactNode;
@@ -20,6 +21,7 @@ interface StageBannerProps {
 export function StageBanner({
   icon,
   message,
+  hint,
   actions = [],
   onDismiss,
   children,
@@ -29,13 +31,20 @@ export function StageBanner({
     <View
       role="status"
       aria-live="polite"
-      className="gap-2 rounded-card border border-white/10 bg-stage-raised p-3"
+      className="gap-2 rounded-input border border-white/20 bg-stage-raised p-3"
     >
       <View className="flex-row items-start gap-2.5">
         <Icon icon={icon} color="on-stage-muted" />
-        <Text variant="detail" color="on-stage" className="flex-1">
-          {message}
-        </Text>
+        <View className="flex-1 gap-1">
+          <Text variant="detail" color="on-stage">
+            {message}
+          </Text>
+          {hint && (
+            <Text variant="caption" color="on-stage-muted">
+              {hint}
+            </Text>
+          )}
+        </View>
         {onDismiss && (
           <IconButton
             icon={X}
@@ -48,9 +57,11 @@ export function StageBanner({
       </View>
       {children}
       {actions.length > 0 && (
-        <View className="flex-row flex-wrap justify-end gap-2">
+        <View className="flex-row flex-wrap gap-2 pt-1">
           {actions.map((action) => (
-            <StageButton key={action.label} {...action} />
+            <View key={action.label} className="grow">
+              <StageButton {...action} />
+            </View>
           ))}
         </View>
       )}

@@ -1,12 +1,13 @@
 import type { StageTile, TraderSummary } from "@hatchport/domain";
 import { clsx } from "clsx";
-import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type DimensionValue } from "react-native";
 
-import { Avatar, Icon, Text } from "@/components/core";
+import { Avatar, Text } from "@/components/core";
 import type { StageParticipant, StageTransport } from "@/types/stageTransport";
+
+import { NameTag } from "./NameTag";
 
 interface StageTileViewProps {
   transport: StageTransport;
@@ -15,6 +16,8 @@ interface StageTileViewProps {
   /** Undefined while no media arrives from this person. */
   participant: StageParticipant | undefined;
   isLocal: boolean;
+  /** False once the connection has failed, when no media will arrive. */
+  isMediaExpected: boolean;
   /** Fills the screen without a frame or a name. */
   isFullScreen: boolean;
 }
@@ -29,6 +32,7 @@ export function StageTileView({
   trader,
   participant,
   isLocal,
+  isMediaExpected,
   isFullScreen,
 }: StageTileViewProps): ReactElement {
   const { t } = useTranslation();
@@ -44,9 +48,9 @@ export function StageTileView({
         {/* The video stays mounted under the name card, because it also plays the sound. */}
         {participant && <transport.VideoView media={participant.media} isLocal={isLocal} />}
         {!participant?.isCameraEnabled && (
-          <View className="absolute inset-0 items-center justify-center gap-1 bg-stage-raised pb-5">
+          <View className="absolute inset-0 items-center justify-center gap-1 bg-stage-raised pt-6">
             <Avatar trader={trader} size={isFullScreen ? 96 : 48} />
-            {!participant && (
+            {!participant && isMediaExpected && (
               <Text variant="caption" color="on-stage-muted" numberOfLines={1}>
                 {t("live.stage.connecting")}
               </Text>
@@ -57,25 +61,10 @@ export function StageTileView({
           <View
             className={clsx(
               "absolute inset-x-1.5 flex-row",
-              isFullScreen ? "top-1/3 justify-center" : "bottom-1.5",
+              isFullScreen ? "top-1/3 justify-center" : "top-1.5",
             )}
           >
-            <View className="shrink flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-0.5">
-              {isMuted && (
-                <View accessible role="img" aria-label={t("live.stage.muted")}>
-                  <Icon icon={MicOff} color="on-stage" size={13} />
-                </View>
-              )}
-              <Text
-                variant="label"
-                color="on-stage"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                className="shrink"
-              >
-                {trader.displayName}
-              </Text>
-            </View>
+            <NameTag name={trader.displayName} isMuted={isMuted} />
           </View>
         )}
       </View>

@@ -2,7 +2,7 @@ import type { Stream } from "@hatchport/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Card, StatusPill, Text } from "@/components/core";
+import { Card, StatusPill, Text, type Tone } from "@/components/core";
 import { useStreamTitle } from "@/hooks/live/useStreamTitle";
 
 import { HostRow } from "./HostRow";
@@ -10,16 +10,17 @@ import { HostRow } from "./HostRow";
 interface StreamSummaryProps {
   stream: Stream;
   status: string;
+  tone?: Tone;
   hint: string;
 }
 
 /** Stands in for the stage before and after a stream, with the way to its host's page. */
-export function StreamSummary({ stream, status, hint }: StreamSummaryProps): ReactElement {
+export function StreamSummary({ stream, status, tone = "accent", hint }: StreamSummaryProps): ReactElement {
   const title = useStreamTitle(stream);
   return (
     <Card>
       <View className="items-center gap-3 bg-stage px-6 py-12">
-        <StatusPill tone="accent" label={status} />
+        <StatusPill tone={tone} label={status} />
         <Text role="heading" variant="title" color="on-stage" className="max-w-full text-center">
           {title.text}
         </Text>

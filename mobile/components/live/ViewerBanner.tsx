@@ -4,11 +4,11 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text } from "@/components/core";
 import { useOwnRequest, useWithdrawSeatRequest } from "@/hooks/live/useAudience";
 import { useStreamCommand } from "@/hooks/live/useStreams";
 import { useSession } from "@/hooks/useAppContext";
 
+import { CollapsibleBanner } from "./CollapsibleBanner";
 import { StageBanner } from "./StageBanner";
 
 /** The viewer's invitation, or the state of their request to join the stage. */
@@ -19,11 +19,6 @@ export function ViewerBanner({ stream }: { stream: Stream }): ReactElement | nul
   const request = useOwnRequest(stream.id);
   const withdrawRequest = useWithdrawSeatRequest(stream.id);
   const [dismissedRequestTime, setDismissedRequestTime] = useState<number>();
-  const recordingNote = (
-    <Text variant="caption" color="on-stage-muted">
-      {t("live.invitation.recordingNote")}
-    </Text>
-  );
 
   if (stream.invitedUserIds.includes(userId)) {
     return (
@@ -39,20 +34,18 @@ export function ViewerBanner({ stream }: { stream: Stream }): ReactElement | nul
             onPress: () => command.mutate({ type: "acceptInvitation" }),
           },
         ]}
-      >
-        {recordingNote}
-      </StageBanner>
+        hint={t("live.invitation.recordingNote")}
+      />
     );
   }
   if (request?.state === "pending") {
     return (
-      <StageBanner
+      <CollapsibleBanner
         icon={Hand}
         message={t("live.request.pending")}
         actions={[{ label: t("live.request.withdraw"), onPress: withdrawRequest.mutate }]}
-      >
-        {recordingNote}
-      </StageBanner>
+        hint={t("live.invitation.recordingNote")}
+      />
     );
   }
   if (!request || request.at === dismissedRequestTime) return null;

@@ -1,10 +1,10 @@
 import { findStageAt, needsTranslation, type Caption, type StreamHistoryEntry } from "@hatchport/domain";
-import { clsx } from "clsx";
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CaptionArea } from "@/components/live/CaptionArea";
 import { CaptionOverlay } from "@/components/live/CaptionOverlay";
 import { StageBanner } from "@/components/live/StageBanner";
 import { useReplayCaptions } from "@/hooks/replays/useReplayCaptions";
@@ -30,8 +30,6 @@ export function ReplayCaptions({
   const { language } = useProfile();
   const captions = useReplayCaptions(streamId, positionMs, !showOriginal);
   const hasGuests = history.some(({ stageUserIds }) => stageUserIds.length > 1);
-  const stage = findStageAt(history, positionMs);
-  const isAboveGuests = stage?.layout === "thirds" && stage.stageUserIds.length > 1;
 
   function getHeading(caption: Caption): string | undefined {
     if (captions.isTranslating && needsTranslation(caption, language)) return t("translation.pending");
@@ -42,12 +40,7 @@ export function ReplayCaptions({
 
   return (
     <>
-      <View
-        className={clsx(
-          "pointer-events-none absolute inset-x-3 gap-1 pb-2",
-          isAboveGuests ? "bottom-1/3" : "bottom-0",
-        )}
-      >
+      <CaptionArea stage={findStageAt(history, positionMs)}>
         {captions.visibleCaptions.map((caption) => (
           <CaptionOverlay
             key={caption.id}
@@ -56,7 +49,7 @@ export function ReplayCaptions({
             showOriginal={showOriginal}
           />
         ))}
-      </View>
+      </CaptionArea>
       {captions.translationError && (
         <View className="absolute inset-x-3 top-0">
           <StageBanner

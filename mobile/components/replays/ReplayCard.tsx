@@ -42,7 +42,7 @@ export function ReplayCard({ stream }: { stream: Stream }): ReactElement {
         </View>
         <View className="flex-1 gap-2">
           {status && <StatusPill label={status.label} tone={status.tone} className="self-start" />}
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={3}>
             {title.text}
           </Text>
           <View className="flex-row items-center gap-2">

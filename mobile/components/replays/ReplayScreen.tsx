@@ -34,7 +34,7 @@ export function ReplayScreen({ stream }: { stream: Stream }): ReactElement {
       headerActions={<DeleteReplayButton stream={stream} color="ink" />}
       footer={status.canRetry && <RetryReplayButton streamId={stream.id} />}
     >
-      <StreamSummary stream={stream} status={status.label} hint={status.hint} />
+      <StreamSummary stream={stream} status={status.label} tone={status.tone} hint={status.hint} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Spinner, Text } from "@/components/core";
+import { NameTag } from "@/components/live/NameTag";
 import { StageButton } from "@/components/live/StageButton";
 import type { Playback } from "@/hooks/replays/usePlayback";
 
@@ -14,14 +15,10 @@ function NameTags({ stage }: { stage: StreamHistoryEntry }): ReactElement[] {
   return getStageTiles(stage.layout, stage.stageUserIds.length).map(({ x, y, width }, index) => (
     <View
       key={stage.stageUserIds[index]}
-      className="absolute flex-row p-1.5"
+      className="absolute flex-row px-1 py-1.5"
       style={{ left: `${x * 100}%`, top: `${y * 100}%`, width: `${width * 100}%` }}
     >
-      <View className="shrink rounded-full bg-black/70 px-2">
-        <Text variant="caption" color="on-stage" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {stage.names[stage.stageUserIds[index]]}
-        </Text>
-      </View>
+      <NameTag name={stage.names[stage.stageUserIds[index]]} />
     </View>
   ));
 }

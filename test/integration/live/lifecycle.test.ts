@@ -15,7 +15,14 @@ import { listPresentUsers, startPresence } from "@/services/live/presenceService
 import { sendStreamCommand } from "@/services/live/streamService";
 
 import { createClient, type Client } from "../../support/clients";
-import { enterRoom, readStream, readStreamCollection, seatGuest, startStream } from "../../support/streams";
+import {
+  enterRoom,
+  readStream,
+  readStreamCollection,
+  seatGuest,
+  startStream,
+  waitForTitleTranslation,
+} from "../../support/streams";
 
 const ports = createDevServerPorts();
 const DETAILS = { title: "Rack tour", sourceLang: "de" } as const;
@@ -51,11 +58,6 @@ async function simulateHostReturn(streamId: string, absenceMs: number) {
     streamId,
     startedAt! + HOST_HEARTBEAT_INTERVAL_MS + absenceMs,
   );
-}
-
-/** Waits for the one write to a new stream that the server makes in the background. */
-function waitForTitleTranslation(streamId: string) {
-  return expect.poll(() => readStream(streamId)).toHaveProperty("titleTranslation");
 }
 
 async function scheduleStream(scheduledAt = Date.now() + 3_600_000) {

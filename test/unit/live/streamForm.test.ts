@@ -24,6 +24,11 @@ test("going live now ignores the date and time", () => {
   expect(streamFormSchema.parse({ ...VALUES, isScheduled: false, date: "" }).scheduledAt).toBeUndefined();
 });
 
+test("an empty date and an empty time are both reported", () => {
+  const { error } = streamFormSchema.safeParse({ ...VALUES, date: "", time: "" });
+  expect(error?.issues).toMatchObject([{ path: ["date"] }, { path: ["time"] }]);
+});
+
 test.each([
   [{ title: " " }, "title", "required"],
   [{ title: "x".repeat(101) }, "title", "tooLong"],

@@ -79,6 +79,10 @@ test("the replay is as long as the stream", () => {
   expect(replay.videoDurationMs).toBe(DURATION_MS);
 });
 
+test.each([4000, 8000])("the sound has no gap where two segments meet at %i ms", (timeMs) => {
+  expect(replay.getToneLevel(timeMs, RED.toneHz)).toBeGreaterThan(0.09);
+});
+
 test("the poster shows the full stage", async () => {
   const poster = await decodeReplay(urls.posterUrl);
   expect(CLIPS.map(({ person }) => poster.countCorners(0, person))).toEqual([4, 4, 4, 4]);
