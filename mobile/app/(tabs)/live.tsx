@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { Button, EmptyState, FLOATING_BUTTON_CLEARANCE, List, LoadableView } from "@/components/core";
 import { LiveListItem } from "@/components/live/LiveListItem";
+import { LiveListSkeleton } from "@/components/live/LiveListSkeleton";
 import { useLiveList, type LiveListRow } from "@/hooks/live/useLiveList";
 
 function renderRow({ item }: { item: LiveListRow }): ReactElement {
@@ -18,7 +19,7 @@ export default function LiveScreen(): ReactElement {
   const goLiveAction = { icon: Radio, label: t("live.goLive"), onPress: () => router.push("/go-live") };
   return (
     <View className="flex-1">
-      <LoadableView state={rows}>
+      <LoadableView state={rows} skeleton={<LiveListSkeleton />}>
         {(data) => (
           <List
             data={data}
@@ -37,7 +38,7 @@ export default function LiveScreen(): ReactElement {
           />
         )}
       </LoadableView>
-      {rows.data?.length !== 0 && (
+      {Boolean(rows.data?.length) && (
         <Button {...goLiveAction} className="absolute bottom-gutter right-gutter h-14 px-6 shadow-lg" />
       )}
     </View>
