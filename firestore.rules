@@ -98,7 +98,9 @@ service cloud.firestore {
 
         function isOpenConversation(conversation) {
           let ids = conversation.memberIds;
+          let window = conversation.get(['rateWindows', request.auth.uid], {'count': 0});
           return request.auth.uid in ids
+            && (window.count < 600 || window.expiresAt <= request.time)
             && !conversation.get(['members', ids[0], 'isDeleted'], false)
             && !conversation.get(['members', ids[1], 'isDeleted'], false)
             && !hasBlocked(ids[0], ids[1])

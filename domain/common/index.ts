@@ -1,5 +1,6 @@
 export * from "./calendarDates";
 export * from "./documents";
 export * from "./errors";
+export * from "./rateWindow";
 export * from "./searchText";
 export * from "./timeout";

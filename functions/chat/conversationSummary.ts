@@ -1,4 +1,10 @@
-import { getOtherMemberId, toMessagePreview, type Conversation, type Message } from "@hatchport/domain";
+import {
+  getOtherMemberId,
+  increaseRateWindow,
+  toMessagePreview,
+  type Conversation,
+  type Message,
+} from "@hatchport/domain";
 import { FieldValue, GrpcStatus, type DocumentSnapshot } from "firebase-admin/firestore";
 
 import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
@@ -29,6 +35,10 @@ function getSummaryChanges(message: Message, conversation: Conversation): Partia
     const recipientId = getOtherMemberId(conversation.id, message.senderId);
     const { receivedCounts } = conversation;
     changes.receivedCounts = { ...receivedCounts, [recipientId]: receivedCounts[recipientId] + 1 };
+  }
+  if (!message.isCounted && !message.dealEventType) {
+    const window = increaseRateWindow(conversation.rateWindows?.[message.senderId], message.sentAt);
+    changes.rateWindows = { ...conversation.rateWindows, [message.senderId]: window };
   }
   if (isLatestMessage(message, conversation)) {
     changes.lastMessage = toMessagePreview(message);

@@ -1,4 +1,5 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
+import { MAX_MESSAGES_PER_HOUR } from "@hatchport/domain";
 import {
   collection,
   deleteDoc,
@@ -33,6 +34,11 @@ const MESSAGE = {
 
 function sendAs(userId, fields = {}) {
   return setDoc(getRefAs(userId, MESSAGE_PATH), { ...MESSAGE, ...fields });
+}
+
+function seedRateWindow(count, expiresAt) {
+  const rateWindows = { sender: { count, expiresAt: new Date(expiresAt) } };
+  return seedDocuments({ [CONVERSATION_PATH]: { ...CONVERSATION, rateWindows } });
 }
 
 beforeEach(() => seedDocuments({ [CONVERSATION_PATH]: CONVERSATION }));
@@ -104,6 +110,22 @@ describe("a message", () => {
       await assertFails(sendAs("sender"));
     },
   );
+
+  test("is refused at the sender's hourly limit", async () => {
+    await seedRateWindow(MAX_MESSAGES_PER_HOUR, Date.now() + 600_000);
+    await assertFails(sendAs("sender"));
+    await assertSucceeds(sendAs("recipient", { senderId: "recipient" }));
+  });
+
+  test("is allowed just below the hourly limit", async () => {
+    await seedRateWindow(MAX_MESSAGES_PER_HOUR - 1, Date.now() + 600_000);
+    await assertSucceeds(sendAs("sender"));
+  });
+
+  test("is allowed once the hour of the limit has passed", async () => {
+    await seedRateWindow(MAX_MESSAGES_PER_HOUR, Date.now() - 1000);
+    await assertSucceeds(sendAs("sender"));
+  });
 
   test("is refused after the recipient deleted their account", async () => {
     await seedDocuments({

@@ -119,3 +119,13 @@ test("a read marker never decreases", async () => {
 test("a user cannot reset their own rate limit", async () => {
   await assertFails(deleteDoc(getRefAs("owner", "users/owner/rateLimits/newConversation")));
 });
+
+test.each(["owner", "other", SIGNED_OUT])(
+  "the stored translations of an item are closed to %s",
+  async (userId) => {
+    const path = "users/owner/itemTranslations/item";
+    await seedDocuments({ [path]: { translations: {} } });
+    await assertFails(getDoc(getRefAs(userId, path)));
+    await assertFails(setDoc(getRefAs(userId, path), { translations: { de: "Gratis" } }));
+  },
+);

@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { InlineAction, Text } from "@/components/core";
-import { useDiscardMessage, useRetryMessage } from "@/hooks/chat/useOutbox";
+import { useDiscardMessage, useRateLimitMinutes, useRetryMessage } from "@/hooks/chat/useOutbox";
 
 export function FailedMessageActions({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
   const retry = useRetryMessage();
   const discard = useDiscardMessage();
+  const minutes = useRateLimitMinutes(message.conversationId);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4 py-2">
       <Text variant="caption" color="danger">
-        {t("chat.status.failed")}
+        {minutes > 0 ? t("errors.rateLimited", { minutes }) : t("chat.status.failed")}
       </Text>
       <InlineAction label={t("common.retry")} onPress={() => retry.mutate(message)} />
       <InlineAction label={t("common.delete")} color="secondary" onPress={() => discard.mutate(message)} />

@@ -37,6 +37,17 @@ test("a trigger that runs three times at once counts and notifies once", async (
   expect(ports.notifier.send).toHaveBeenCalledTimes(1);
 });
 
+test("each message but a deal step counts towards its sender's rate limit", async () => {
+  const { sender, conversationId, ports, storeMessage } = await setUpTrigger();
+
+  for (const overrides of [{ id: "first" }, { id: "second" }, { id: "step", dealEventType: "shipped" }])
+    await processMessage(ports, await storeMessage(overrides));
+
+  expect((await readServerConversation(conversationId)).rateWindows).toEqual({
+    [sender.id]: { count: 2, expiresAt: expect.any(Number) },
+  });
+});
+
 test("triggers that run out of order leave the newest message as the preview", async () => {
   const { conversationId, ports, storeMessage } = await setUpTrigger();
   const older = await storeMessage({ id: "older", sentAt: Date.now() - 1000 });
