@@ -8,11 +8,13 @@ import type { Loadable } from "@/types/loadable";
 import { buildChatRows, type ChatRow } from "@/utils/chatRows";
 
 import { useProfile, useSession } from "../useAppContext";
+import { useIsOnline } from "../useIsOnline";
 import { useMarkAsSeen } from "./useConversations";
 
 export type { TranslationQueue };
 
 export interface ChatHistory extends Loadable<ChatRow[]> {
+  /** False offline, where no older page can be loaded. */
   hasOlder: boolean;
   /** True after the user has scrolled so far back that the newest messages are unloaded. */
   hasNewer: boolean;
@@ -32,7 +34,9 @@ export function useChatHistory(conversationId: string): ChatHistory {
   const translationQueue = useMemo(() => new TranslationQueue(feed, language), [feed, language]);
   useEffect(() => feed.start(), [feed]);
 
-  const { messages, hasOlder, hasNewer, resetCount, error } = useStore(feed.state);
+  const feedState = useStore(feed.state);
+  const { messages, hasNewer, resetCount, error } = feedState;
+  const hasOlder = useIsOnline() && feedState.hasOlder;
   const lastSentAt = messages?.findLast((message) => message.status === "sent")?.sentAt;
   useMarkAsSeen(conversationId, hasNewer ? undefined : lastSentAt);
   const unsent = useStore(

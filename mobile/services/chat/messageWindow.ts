@@ -12,11 +12,20 @@ export interface MessageWindow {
   hasNewer: boolean;
 }
 
-/** Ends `window` with `newestPage`. Returns undefined without an overlap, as messages may lie between them. */
+/** Continues `older` with `newer`. Returns undefined without an overlap, as messages may lie between them. */
+export function joinMessages(older: Message[], newer: Message[]): Message[] | undefined {
+  const overlapIndex = older.findLastIndex((message) => message.id === newer[0]?.id);
+  return overlapIndex === -1 ? undefined : [...older.slice(0, overlapIndex), ...newer];
+}
+
+export function replaceMessages(messages: Message[], replacements: Message[]): Message[] {
+  return messages.map((message) => replacements.find(({ id }) => id === message.id) ?? message);
+}
+
+/** Ends `window` with `newestPage`. Returns undefined if they do not overlap. */
 export function mergeNewestPage(window: MessageWindow, newestPage: Message[]): MessageWindow | undefined {
-  const overlapIndex = window.messages.findLastIndex((message) => message.id === newestPage[0]?.id);
-  if (overlapIndex === -1) return undefined;
-  return { ...window, messages: [...window.messages.slice(0, overlapIndex), ...newestPage], hasNewer: false };
+  const messages = joinMessages(window.messages, newestPage);
+  return messages && { ...window, messages, hasNewer: false };
 }
 
 /** Adds the preceding `page`, and drops the newest messages of a window that grows too large. */

@@ -1,23 +1,18 @@
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
-import { MESSAGE_PAGE_SIZE, MessageFeed } from "@/services/chat/messageFeed";
+import { MESSAGE_PAGE_SIZE } from "@/services/chat/messageQueries";
 import { MAX_WINDOW_SIZE } from "@/services/chat/messageWindow";
 
 import { createChat, enqueueText, readServerMessages } from "../../support/chats";
+import { listBodies, startFeed } from "../../support/messageFeeds";
 import { writeMessageHistory } from "../../support/messageHistory";
 
 async function openFeed(messageCount) {
   const chat = await createChat();
   await writeMessageHistory(chat.conversationId, chat.sender.userId, messageCount);
-  const feed = new MessageFeed(chat.recipient, chat.conversationId);
-  onTestFinished(feed.start());
-  const getBodies = () => feed.state.getState().messages?.map((message) => message.body) ?? [];
+  const { feed, getBodies } = startFeed(chat.recipient, chat.conversationId);
   await expect.poll(getBodies).toContain(`Message ${messageCount}`);
   return { ...chat, feed, getBodies };
-}
-
-function listBodies(prefix, count) {
-  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 }
 
 test("opening a chat loads only the newest page", async () => {

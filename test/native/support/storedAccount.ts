@@ -1,5 +1,6 @@
 import { BLOCKS } from "@/services/chat/blockService";
 import { CONVERSATIONS, READ_MARKERS } from "@/services/chat/conversationService";
+import { StoredMessages } from "@/services/chat/storedMessages";
 import { getProfileSource } from "@/services/account/profileService";
 import { CLIENT_NOTES } from "@/services/clients/clientNoteService";
 import { DEALS } from "@/services/deals/dealService";
@@ -40,7 +41,7 @@ export async function storeAccountData({ hasProfile }: { hasProfile: boolean }) 
   for (const user of [PARTNER, BLOCKED_USER]) await storeSnapshot(getProfileSource(user.id), user);
   await store.putDocuments(BLOCKS, [{ id: BLOCKED_USER.id, createdAt: 1 }]);
   await store.putDocuments(CONVERSATIONS, [CONVERSATION]);
-  await store.setValue(`messages/${CONVERSATION.id}`, MESSAGES);
+  await new StoredMessages(store, CONVERSATION.id).saveMessages(MESSAGES);
   await store.putDocuments(INVENTORY, [ITEM]);
   await store.putDocuments(CLIENT_NOTES, [
     { id: PARTNER.id, text: "Has a table at Hamm", tags: ["Repeat"], updatedAt: 1 },
