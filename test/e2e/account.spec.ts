@@ -52,6 +52,7 @@ test("a password reset sends a link", async ({ page, request }) => {
   const { email } = await createAccount();
   await page.goto("/");
   await page.getByRole("button", { name: "Forgot your password?" }).click();
+  await page.getByRole("heading", { name: "Reset your password" }).waitFor();
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
   await page.getByRole("button", { name: "Send link" }).click();
 

@@ -51,7 +51,8 @@ test("no listener outlives the chat screen", async ({ createTrader }) => {
   await openChat(sender, reader);
   await sendText(sender.page, "Hello");
   await page.getByTestId("chat-row").waitFor();
-  const listeners = trackListeners(page);
+  // The session's own listeners may still be starting. None of them names the other trader.
+  const listeners = trackListeners(page, sender.id);
 
   await page.getByTestId("chat-row").click();
   await expect.poll(() => listeners.size).toBeGreaterThan(0);

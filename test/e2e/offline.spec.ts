@@ -3,7 +3,7 @@ import { expect, openChat, test } from "./fixtures";
 import { getConversationRef } from "@hatchport/functions/chat/references";
 
 import { createAccount } from "../support/accounts";
-import { sendText, signIn } from "../support/pages";
+import { reconnectBackend, sendText, signIn } from "../support/pages";
 import { APP_URL } from "../support/webApp";
 
 /** Fails every request except those for the app's own files, which a phone has installed. */
@@ -12,12 +12,6 @@ function disconnectBackend(page) {
     (url) => url.origin !== APP_URL,
     (route) => route.abort(),
   );
-}
-
-async function reconnectBackend(page) {
-  await page.context().setOffline(true);
-  await page.context().unrouteAll();
-  await page.context().setOffline(false);
 }
 
 /** Reads from top to bottom, because the list recycles its elements out of document order. */
@@ -40,7 +34,7 @@ test("acceptance 9: a message sent offline is queued, then delivered once", asyn
   await expect(sender.page.getByLabel("Queued")).toBeVisible();
   await sender.page.context().setOffline(false);
 
-  await expect(sender.page.getByLabel("Sent")).toBeVisible();
+  await expect(sender.page.getByLabel("Sent", { exact: true })).toBeVisible();
   await expect(sender.page.getByTestId("message-text")).toHaveText(["Is she eating?"]);
   await expect(reader.page.getByTestId("message-text")).toHaveText(["Is she eating?"]);
 });
@@ -62,7 +56,7 @@ test("ten queued messages stay below the history across a restart, then arrive i
   await expect.poll(() => readMessageTexts(sender.page)).toEqual(["Hello", ...bodies]);
   await reconnectBackend(sender.page);
 
-  await expect(sender.page.getByLabel("Sent")).toHaveCount(10);
+  await expect(sender.page.getByLabel("Sent", { exact: true })).toHaveCount(10);
   for (const { page } of [sender, reader])
     await expect.poll(() => readMessageTexts(page)).toEqual(["Hello", ...bodies]);
 });
@@ -90,12 +84,12 @@ test("stored chats stay when Firestore reports an empty cache", async ({ createT
   await sendText(trader.page, "Hello");
   await trader.page.getByRole("button", { name: "Back" }).click();
   await trader.page.getByTestId("chat-row").click();
-  await expect(trader.page.getByLabel("Sent")).toBeVisible();
+  await expect(trader.page.getByLabel("Sent", { exact: true })).toBeVisible();
   await disconnectBackend(trader.page);
   // Without the backend the chat opens from SQLite, which shows that the history has been stored.
   await trader.page.getByRole("button", { name: "Back" }).click();
   await trader.page.getByTestId("chat-row").click();
-  await expect(trader.page.getByLabel("Sent")).toBeVisible();
+  await expect(trader.page.getByLabel("Sent", { exact: true })).toBeVisible();
 
   const offlineModeLog = trader.page.waitForEvent("console", (entry) =>
     entry.text().includes("offline mode"),
@@ -115,6 +109,7 @@ test("the next user of a device neither sees nor sends the previous user's queue
   const conversationId = await openChat(first, second);
   await page.context().setOffline(true);
   await sendText(page, "Private");
+  await expect(page.getByLabel("Queued")).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("button", { name: "Settings" }).click();
   await page.getByRole("button", { name: "Sign out" }).click();
@@ -128,7 +123,7 @@ test("the next user of a device neither sees nor sends the previous user's queue
   await page.getByTestId("trader-result").click();
   await sendText(page, "Hello");
 
-  await expect(page.getByLabel("Sent")).toBeVisible();
+  await expect(page.getByLabel("Sent", { exact: true })).toBeVisible();
   await expect(page.getByTestId("message-text")).toHaveText(["Hello"]);
   expect((await getConversationRef(conversationId).collection("messages").get()).size).toBe(1);
 });
@@ -146,7 +141,7 @@ test("a message queued in a second tab is sent after that tab closes", async ({ 
   await secondTab.close();
   await trader.page.context().setOffline(false);
 
-  await expect(trader.page.getByLabel("Sent")).toBeVisible();
+  await expect(trader.page.getByLabel("Sent", { exact: true })).toBeVisible();
   await expect(trader.page.getByTestId("message-text")).toHaveText(["From the second tab"]);
 });
 
@@ -160,5 +155,5 @@ test("a second tab takes over the database when the first closes", async ({ crea
   await trader.page.close();
   await sendText(secondTab, "Still here");
 
-  await expect(secondTab.getByLabel("Sent")).toBeVisible();
+  await expect(secondTab.getByLabel("Sent", { exact: true })).toBeVisible();
 });

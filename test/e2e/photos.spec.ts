@@ -6,6 +6,7 @@ import { getConversationRef } from "@hatchport/functions/chat/references";
 import type { Page } from "@playwright/test";
 
 import { createAccount } from "../support/accounts";
+import { reconnectBackend } from "../support/pages";
 import { addGpsExif, GPS_LATITUDE, HEIC_WITH_GPS, PROGRAM } from "../support/sampleFiles";
 import { expect, openChat, test } from "./fixtures";
 
@@ -92,13 +93,13 @@ test("a failed upload stays pending across a restart and is then sent", async ({
   const sender = await createTrader();
   const { page } = sender;
   await openChat(sender, await createAccount());
-  await page.route("**/media/chats*", (route) => route.abort());
+  await page.context().route("**/media/chats*", (route) => route.abort());
   await sendPhoto(page, await drawJpeg(page));
   await expect(page.getByTestId("pending-photo")).toContainText("Not uploaded yet");
 
   await page.reload();
   await expect(page.getByTestId("pending-photo").getByRole("button", { name: "Retry" })).toBeVisible();
-  await page.unrouteAll();
+  await reconnectBackend(page);
 
   await expect(page.getByRole("img", { name: "Sent", exact: true })).toHaveCount(1);
   await expect(page.getByTestId("pending-photo")).toHaveCount(0);

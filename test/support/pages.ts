@@ -33,6 +33,8 @@ export async function signIn(page: Page, account: TraderAccount) {
 export async function signUp(page: Page, email: string) {
   await page.goto("/");
   await page.getByRole("button", { name: "Create an account" }).click();
+  // The sign-in screen has fields with the same names.
+  await page.getByRole("heading", { name: "Create your account" }).waitFor();
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
   await page.getByRole("textbox", { name: "Password" }).fill(SEED_PASSWORD);
   await page.getByRole("button", { name: "Sign up" }).click();
@@ -41,4 +43,12 @@ export async function signUp(page: Page, email: string) {
 export async function sendText(page: Page, text: string) {
   await page.getByTestId("composer").fill(text);
   await page.getByTestId("composer").press("Enter");
+}
+
+/** Removes the context's request routes. Going offline and online makes the app retry without its backoff. */
+export async function reconnectBackend(page: Page) {
+  await page.context().setOffline(true);
+  await page.getByText("No connection").filter({ visible: true }).waitFor();
+  await page.context().unrouteAll();
+  await page.context().setOffline(false);
 }
