@@ -8,8 +8,12 @@ export const countrySchema = z.enum(COUNTRY_CODES, "required");
 
 /** Returns a country's names, the usual one first. The data is bundled, as Hermes has no `Intl.DisplayNames`. */
 export function getCountryNames(countryCode: string, language: Language): string[] {
-  const isoNames: Record<string, string | string[]> = LANGUAGES[language].regions.countries;
-  return [SHORT_COUNTRY_NAMES[language]?.[countryCode] ?? [], isoNames[countryCode] ?? countryCode].flat();
+  const namesByCode: Record<string, string | string[]> = LANGUAGES[language].regions.countries;
+  const names = [namesByCode[countryCode] ?? countryCode].flat();
+  // The Dutch data has the formal name first: "Bondsrepubliek Duitsland", then "Duitsland".
+  if (language === "nl") names.reverse();
+  const shortName = SHORT_COUNTRY_NAMES[language]?.[countryCode];
+  return shortName ? [shortName, ...names] : names;
 }
 
 export function getCountryName(countryCode: string, language: Language): string {
