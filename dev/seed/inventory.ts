@@ -1,8 +1,9 @@
 import { getDefaultCurrency, getItemPhotoPath } from "@hatchport/domain";
 import { encodeDocument } from "@hatchport/functions/common/firestore";
-import { getItemNoteRef, getItemRef } from "@hatchport/functions/inventory/references";
+import { getItemNoteRef, getItemRef, getItemTranslationRef } from "@hatchport/functions/inventory/references";
 
 import { storeSeedFile } from "../media";
+import { SEED_DESCRIPTION_TRANSLATIONS } from "./descriptionTranslations";
 import { SEED_ANIMALS, type SeedAnimal } from "./inventoryAnimals";
 import { drawAnimal, type Appearance } from "./pictures";
 import { SEED_TRADERS, type TraderAccount } from "./traders";
@@ -27,6 +28,15 @@ async function seedItem(owner: TraderAccount, animal: SeedAnimal, index: number)
   await getItemRef(itemId).set(encodeDocument({ ...defaults, ...fields, photos, ...serverFields }));
   if (privateNote)
     await getItemNoteRef(owner.id, itemId).set(encodeDocument({ text: privateNote, updatedAt }));
+  const translations = SEED_DESCRIPTION_TRANSLATIONS[itemId];
+  if (translations) {
+    const { description } = fields;
+    await getItemTranslationRef(owner.id, itemId).set({
+      description,
+      sourceLang: owner.language,
+      translations,
+    });
+  }
 }
 
 /** Creates each trader's items, with the ids `<traderId>-1`, `<traderId>-2` and so on. */

@@ -1,4 +1,6 @@
 import { drawAnimal } from "@hatchport/dev/seed/pictures";
+import { getItemRef } from "@hatchport/functions/inventory/references";
+import type { Page } from "@playwright/test";
 
 import { createAccount } from "../support/accounts";
 import { buildLine, createDeal } from "../support/deals";
@@ -75,9 +77,9 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Tokyo"]) {
       await getButton(page, "Edit").click();
       await page.getByLabel(label).fill(text);
       await getButton(page, "Save").click();
+      await expect(page.getByText("Mar 1, 2026")).toBeVisible();
     }
 
-    await expect(page.getByText("Mar 1, 2026")).toBeVisible();
     expect(await readItem(item.id)).toMatchObject({ hatchDate: "2026-03-01", animalId: "BP-1" });
   });
 }
@@ -111,4 +113,29 @@ test("selected animals are repriced, shared with a buyer and hidden again", asyn
   await startBulkAction("More");
   await getButton(page, "Unlist").click();
   await expect(buyer.page.getByText("This animal was removed or isn't listed.")).toBeVisible();
+});
+
+test.describe("a description in another language", () => {
+  let page: Page;
+  let itemId: string;
+
+  test.beforeEach(async ({ createTrader }) => {
+    const [buyer, seller] = await Promise.all([createTrader(), createAccount({ language: "de" })]);
+    page = buyer.page;
+    itemId = (await createItem(seller.id, { description: "Sie wiegt 620 g." })).id;
+    await page.goto(`/item/${itemId}`);
+    await expect(page.getByTestId("item-description")).toHaveText("She weighs 620 g.");
+  });
+
+  test("has the original a tap away", async () => {
+    await getButton(page, "Show original").click();
+
+    await expect(page.getByTestId("item-description")).toHaveText("Sie wiegt 620 g.");
+  });
+
+  test("is translated again after an edit", async () => {
+    await getItemRef(itemId).update({ description: "Sie wiegt 700 g." });
+
+    await expect(page.getByTestId("item-description")).toHaveText("She weighs 700 g.");
+  });
 });
