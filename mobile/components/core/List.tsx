@@ -2,6 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 
+import { ListCell } from "./ListCell";
+
 /** FlashList would otherwise keep the scroll position when a row moves to the top, and so hide that row. */
 const POSITION_OPTIONS = { disabled: true };
 
@@ -17,6 +19,7 @@ export function List<Row extends { id: string }>(
   const onEndReached = useIsFocused() ? props.onEndReached : undefined;
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyExtractor={getRowId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}

@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native";
 
 import { NoMatches } from "./EmptyState";
 import { Icon } from "./Icon";
+import { ListCell } from "./ListCell";
 import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
@@ -89,6 +90,7 @@ export function SelectSheet<Value extends string>({
         className="mx-gutter mb-2"
       />
       <FlashList
+        CellRendererComponent={ListCell}
         data={matches}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
