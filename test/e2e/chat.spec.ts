@@ -1,7 +1,9 @@
 import { expect, openChat, test } from "./fixtures";
 
 import { FAILURE_TRIGGER } from "@hatchport/dev/translation";
-import { getBlockRef } from "@hatchport/functions/chat/references";
+import { updateConversationSummary } from "@hatchport/functions/chat/conversationSummary";
+import { openConversation } from "@hatchport/functions/chat/openConversation";
+import { getBlockRef, getUserRef } from "@hatchport/functions/chat/references";
 
 import { createAccount } from "../support/accounts";
 import { writeMessageHistory } from "../support/messageHistory";
@@ -44,7 +46,7 @@ test("a trader is found whatever the case and accents, and sees the first messag
 
   await sender.page.getByRole("button", { name: "New chat" }).click();
   await sender.page.getByRole("textbox", { name: "Search by name" }).fill(`MULLER${sender.id.slice(0, 4)}`);
-  await sender.page.getByRole("button", { name: /Germany · Joined/ }).click();
+  await sender.page.getByRole("button", { name: /Germany\s+Joined/ }).click();
   await sendText(sender.page, "Is she eating?");
 
   await expect(reader.page.getByTestId("chat-row")).toContainText("Frisst sie?");
@@ -55,6 +57,8 @@ test("a notification opens its chat, which clears the unread count", async ({ cr
   const sender = await createTrader();
   const { page, ...reader } = await createTrader({ language: "de" });
   await openChat(sender, reader);
+  // The dev notifier delivers only what is sent after its first poll.
+  await Promise.all([page.waitForRequest(/notifications\?wait=true/), page.reload()]);
 
   await sendText(sender.page, "Is she eating?");
   await page.getByTestId("toast").getByText("Frisst sie?").click();
@@ -95,17 +99,16 @@ test("after a change of language, older messages are translated as they come int
   await expect(reader.page.getByTestId("message-text")).toHaveText("[stand-in fr] Message 1");
 });
 
-test("scrolling up loads the history back to the first message", async ({ createTrader }) => {
+test("after a change of language, the chat list shows the last message in it", async ({ createTrader }) => {
   const [reader, sender] = await Promise.all([createTrader(), createAccount()]);
-  await writeMessageHistory(await openChat(reader, sender), sender.id, 100);
-  await reader.page.reload();
-  await expect(reader.page.getByText("Message 100")).toBeInViewport();
+  const conversationId = await openConversation(reader.id, sender.id);
+  await writeMessageHistory(conversationId, sender.id, 1);
+  await updateConversationSummary(conversationId, "history-1");
+  await expect(reader.page.getByTestId("chat-row")).toContainText("Message 1");
 
-  await reader.page.mouse.move(180, 300);
-  await expect(async () => {
-    await reader.page.mouse.wheel(0, -1500);
-    await expect(reader.page.getByText("Message 1", { exact: true })).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [100], timeout: 60_000 });
+  await getUserRef(reader.id).update({ language: "fr" });
+
+  await expect(reader.page.getByTestId("chat-row")).toContainText("[stand-in fr] Message 1");
 });
 
 test("the search in Chats matches the name of the other trader", async ({ createTrader }) => {
@@ -113,6 +116,7 @@ test("the search in Chats matches the name of the other trader", async ({ create
   await openChat(trader, await createAccount({ displayName: "Lucía Fernández" }));
   await sendText(trader.page, "Hello");
   await trader.page.getByRole("button", { name: "Back" }).click();
+  await trader.page.getByTestId("chat-row").waitFor();
   const searchField = trader.page.getByRole("textbox", { name: "Search chats" });
 
   await searchField.pressSequentially("jonas");
@@ -151,8 +155,10 @@ test("a long press copies a message", async ({ createTrader }) => {
   const trader = await createTrader({}, { permissions: ["clipboard-read", "clipboard-write"] });
   await openChat(trader, await createAccount());
   await sendText(trader.page, "<b>1.2 Pastel</b>");
+  await trader.page.getByLabel("Sent", { exact: true }).waitFor();
 
-  await trader.page.getByTestId("message-text").click({ delay: 1500 });
+  await trader.page.getByTestId("message-text").hover();
+  await trader.page.mouse.down();
 
   await expect
     .poll(() => trader.page.evaluate(() => navigator.clipboard.readText()))
@@ -176,4 +182,18 @@ test("a blocked trader's message fails, and a retry delivers it after unblocking
   await sender.page.getByRole("button", { name: "Retry" }).click();
 
   await expect(blocker.page.getByTestId("message-text")).toHaveText("Hello");
+});
+
+test("the chat list marks a chat with a message that was not sent", async ({ createTrader }) => {
+  const [sender, blocker] = await Promise.all([createTrader(), createAccount()]);
+  const { page } = sender;
+  await openChat(sender, blocker);
+  await sendText(page, "Hello");
+  await page.getByLabel("Sent", { exact: true }).waitFor();
+  await getBlockRef(blocker.id, sender.id).set({});
+  await sendText(page, "Are you there?");
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByTestId("chat-row")).toContainText("Not sent");
 });

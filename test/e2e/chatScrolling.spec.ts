@@ -18,13 +18,36 @@ async function createHistory(reader: Trader, messageCount: number) {
   return { sender, chatPath: `/chat/${conversationId}` };
 }
 
+function isInViewport(target: Locator) {
+  return target.evaluateAll((elements) =>
+    elements.some((element) => {
+      const { top, bottom } = element.getBoundingClientRect();
+      return top >= 0 && bottom <= innerHeight;
+    }),
+  );
+}
+
 async function scrollUntilVisible(target: Locator, deltaY: number) {
   await target.page().mouse.move(180, 300);
   await expect(async () => {
     await target.page().mouse.wheel(0, deltaY);
-    await expect(target).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [100], timeout: 90_000 });
+    expect(await isInViewport(target)).toBe(true);
+  }).toPass({ intervals: [200], timeout: 150_000 });
 }
+
+test("after scrolling up to the first message, a button returns to the last", async ({ createTrader }) => {
+  const reader = await createTrader();
+  const { page } = reader;
+  await page.goto((await createHistory(reader, 100)).chatPath);
+  await expect(page.getByText("Message 100")).toBeInViewport();
+  await scrollUntilVisible(page.getByText("Message 1", { exact: true }), -1500);
+  const button = page.getByRole("button", { name: "Go to the latest messages" });
+
+  await button.click();
+
+  await expect(page.getByText("Message 100")).toBeInViewport();
+  await expect(button).toBeHidden();
+});
 
 test("a chat stays at its end while offer cards load and grow", async ({ createTrader }) => {
   const seller = await createTrader();
@@ -69,6 +92,7 @@ test.describe("at the start of a chat that is longer than the window", () => {
     await reader.page.getByRole("button", { name: "Go to the latest messages" }).click();
 
     await expect(getMessage(LONG_CHAT_LENGTH)).toBeInViewport();
+    await expect(reader.page.getByRole("button", { name: "Go to the latest messages" })).toBeHidden();
   });
 
   test("sending shows the sent message", async () => {

@@ -22,7 +22,7 @@ export default function NewChatScreen(): ReactElement {
       {searchText.trim() === "" ? (
         <EmptyState icon={UserRoundSearch} title={t("newChat.promptTitle")} hint={t("newChat.promptHint")} />
       ) : (
-        <LoadableView state={traders}>
+        <LoadableView state={traders} offlineTitle={t("newChat.offline")}>
           {(rows) => (
             <List
               data={rows}

@@ -1,10 +1,12 @@
-import { formatMessagePreview, getOtherMemberId } from "@hatchport/domain";
+import { getOtherMemberId } from "@hatchport/domain";
 import { router } from "expo-router";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Avatar, Text } from "@/components/core";
+import { Avatar, Icon, Text } from "@/components/core";
+import { useChatPreview, useHasFailedMessage } from "@/hooks/chat/useChatPreview";
 import type { ChatSummary } from "@/hooks/chat/useConversations";
 import { useProfile } from "@/hooks/useAppContext";
 import { formatRecentInstant } from "@/utils/dateFormat";
@@ -12,23 +14,35 @@ import { getTraderName } from "@/utils/traderName";
 
 const MAX_BADGE_COUNT = 99;
 
-function usePreviewText({ lastMessage, members }: ChatSummary): string {
+function PreviewLine({ chat }: { chat: ChatSummary }): ReactElement {
   const { t } = useTranslation();
-  const reader = useProfile();
-  if (!lastMessage) return "";
-  const text = formatMessagePreview(lastMessage, {
-    reader,
-    senderName: getTraderName(members[lastMessage.senderId], t),
-    getText: (key, params) => t(key, { ...params, defaultValue: key }),
-  });
-  const isOwn = lastMessage.senderId === reader.id && !lastMessage.dealEventType;
-  return isOwn ? t("chat.preview.own", { text }) : text;
+  const previewText = useChatPreview(chat);
+  const isUnread = chat.unreadCount > 0;
+  if (useHasFailedMessage(chat.id) && !isUnread) {
+    return (
+      <View className="flex-1 flex-row items-center gap-1">
+        <Icon icon={CircleAlert} color="danger" size={16} />
+        <Text variant="detail" color="danger">
+          {t("chat.status.failed")}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Text
+      numberOfLines={1}
+      variant={isUnread ? "strong" : "detail"}
+      color={isUnread ? "ink" : "muted"}
+      className="flex-1"
+    >
+      {previewText}
+    </Text>
+  );
 }
 
 export const ChatListRow = memo(function ChatListRow({ chat }: { chat: ChatSummary }): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
-  const previewText = usePreviewText(chat);
   const otherMember = chat.members[getOtherMemberId(chat.id, profile.id)];
   const isUnread = chat.unreadCount > 0;
   return (
@@ -49,14 +63,7 @@ export const ChatListRow = memo(function ChatListRow({ chat }: { chat: ChatSumma
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text
-            variant={isUnread ? "strong" : "detail"}
-            color={isUnread ? "ink" : "muted"}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {previewText}
-          </Text>
+          <PreviewLine chat={chat} />
           {isUnread && (
             <View
               role="img"

@@ -41,7 +41,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
           value={draft}
           onChangeText={setDraft}
           onSend={sendDraft}
-          className="max-h-32 min-h-11 rounded-sheet bg-field px-4 py-2.5"
+          className="max-h-32 min-h-11 rounded-sheet bg-field px-4 py-[11px] leading-[22px]"
         />
         <IconButton
           icon={SendHorizontal}

@@ -15,5 +15,5 @@ function useDayLabel(instant: number): string {
 }
 
 export const DatePill = memo(function DatePill({ instant }: { instant: number }): ReactElement {
-  return <StatusPill tone="neutral" label={useDayLabel(instant)} className="my-3 self-center" />;
+  return <StatusPill tone="accent" label={useDayLabel(instant)} className="my-3 self-center" />;
 });

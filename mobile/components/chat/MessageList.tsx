@@ -6,11 +6,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PendingPhotos } from "@/components/attachments/PendingPhotos";
-import { EmptyState, IconButton, LoadableView, Spinner } from "@/components/core";
+import { EmptyState, IconButton, ListCell, LoadableView, Spinner } from "@/components/core";
 import { useBottomPinning } from "@/hooks/chat/useBottomPinning";
 import { useChatHistory } from "@/hooks/chat/useChatHistory";
 import type { ChatRow } from "@/utils/chatRows";
 
+import { ChatSkeleton } from "./ChatSkeleton";
 import { DatePill } from "./DatePill";
 import { MessageRow } from "./MessageRow";
 
@@ -50,7 +51,7 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
     [],
   );
-  const pinningProps = useBottomPinning(scrollToEnd, !hasNewer);
+  const { isFarFromEnd, ...pinningProps } = useBottomPinning(scrollToEnd, !hasNewer);
   useEffect(() => {
     if (lastQueuedId) scrollToEnd();
   }, [lastQueuedId, scrollToEnd]);
@@ -67,7 +68,7 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
 
   return (
     <View className="flex-1">
-      <LoadableView state={history}>
+      <LoadableView state={history} skeleton={<ChatSkeleton />}>
         {(rows) => (
           <FlashList
             key={history.resetCount}
@@ -77,6 +78,7 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
             keyExtractor={getRowId}
             getItemType={getRowType}
             renderItem={renderRow}
+            CellRendererComponent={ListCell}
             maintainVisibleContentPosition={hasNewer ? HISTORY_POSITION_OPTIONS : POSITION_OPTIONS}
             onStartReached={history.loadOlder}
             onStartReachedThreshold={0.5}
@@ -96,11 +98,11 @@ export function MessageList({ conversationId }: { conversationId: string }): Rea
           />
         )}
       </LoadableView>
-      {hasNewer && (
+      {(hasNewer || isFarFromEnd) && (
         <IconButton
           icon={ChevronsDown}
           label={t("chat.showLatest")}
-          onPress={history.showNewest}
+          onPress={hasNewer ? history.showNewest : scrollToEnd}
           className="absolute bottom-3 right-3 border border-line bg-surface shadow-lg"
         />
       )}

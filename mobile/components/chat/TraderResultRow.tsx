@@ -22,7 +22,7 @@ export function TraderResultRow({ trader }: { trader: User }): ReactElement {
         <ListRow
           leading={<Avatar trader={trader} size={48} />}
           title={trader.displayName}
-          hint={`${getCountryName(trader.country, language)} · ${joinedText}`}
+          hint={`${getCountryName(trader.country, language)}\n${joinedText}`}
           trailing={openChat.isPending ? <Spinner /> : null}
           isDisabled={openChat.isPending}
           onPress={() => openChat.mutate(trader.id)}

@@ -11,6 +11,7 @@ import { DialogLayer } from "./DialogLayer";
 import { IconDisc } from "./Icon";
 import { Notice } from "./Notice";
 import { Text } from "./Text";
+import { Title } from "./Title";
 
 interface DialogProps extends DialogRequest {
   answer(isConfirmed: boolean): void;
@@ -34,10 +35,10 @@ export function Dialog({
 
   return (
     <DialogLayer title={title} onRequestClose={() => answer(false)}>
+      <View className="absolute inset-0 bg-black/50" />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        className="bg-black/50"
         contentContainerClassName="grow justify-center p-gutter"
       >
         <Animated.View style={{ transform: [{ scale }] }}>
@@ -49,9 +50,9 @@ export function Dialog({
                 size={64}
               />
             </View>
-            <Text role="heading" variant="title" className="text-center">
+            <Title maxLargeLength={44} className="text-center">
               {title}
-            </Text>
+            </Title>
             {isDestructive ? (
               <Notice tone="danger" message={message} icon={null} />
             ) : (

@@ -13,11 +13,18 @@ import { ListSkeleton } from "./Skeleton";
 interface LoadableViewProps<Data> {
   state: Loadable<Data>;
   skeleton?: ReactElement;
+  /** Replaces "Not on this device yet", for data that is never stored. */
+  offlineTitle?: string;
   children(data: Data): ReactNode;
 }
 
 /** Shows the loading, offline or error state until there is data. Listeners retry by themselves. */
-export function LoadableView<Data>({ state, skeleton, children }: LoadableViewProps<Data>): ReactElement {
+export function LoadableView<Data>({
+  state,
+  skeleton,
+  offlineTitle,
+  children,
+}: LoadableViewProps<Data>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (state.data !== undefined) {
@@ -35,7 +42,7 @@ export function LoadableView<Data>({ state, skeleton, children }: LoadableViewPr
       <EmptyState
         icon={WifiOff}
         tone="neutral"
-        title={t("common.notStored.title")}
+        title={offlineTitle ?? t("common.notStored.title")}
         hint={t("common.notStored.hint")}
       />
     );

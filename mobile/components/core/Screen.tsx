@@ -10,7 +10,7 @@ import { navigateBack } from "@/utils/navigation";
 import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./KeyboardAvoider";
 import { OfflineBanner } from "./OfflineBanner";
-import { Text } from "./Text";
+import { Title } from "./Title";
 
 const BACKGROUND_CLASSES = { surface: "bg-surface", canvas: "bg-canvas", warm: "bg-warm" };
 
@@ -42,9 +42,9 @@ export function Screen({
       <View className="min-h-14 flex-row items-center gap-1 border-b border-line px-2">
         <IconButton icon={ArrowLeft} label={t("common.back")} onPress={navigateBack} />
         {typeof title === "string" ? (
-          <Text role="heading" variant="title" numberOfLines={2} className="flex-1 py-1">
+          <Title maxLargeLength={22} numberOfLines={2} className="flex-1 py-1 pr-2">
             {title}
-          </Text>
+          </Title>
         ) : (
           title
         )}

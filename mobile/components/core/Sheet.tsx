@@ -10,7 +10,7 @@ import { confirmDiscard } from "@/hooks/useDiscardGuard";
 import { IconButton } from "./IconButton";
 import { KeyboardAvoider } from "./KeyboardAvoider";
 import { OverlayHost } from "./OverlayHost";
-import { Text } from "./Text";
+import { Title } from "./Title";
 import { TransparentModal } from "./TransparentModal";
 
 interface SheetProps {
@@ -63,9 +63,9 @@ export function Sheet({
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center pb-1 pl-gutter pr-2 pt-3">
-            <Text role="heading" variant="title" className="flex-1">
+            <Title maxLargeLength={40} className="flex-1">
               {title}
-            </Text>
+            </Title>
             <IconButton icon={X} label={t("common.close")} color="muted" onPress={requestClose} />
           </View>
           {layout === "form" ? (

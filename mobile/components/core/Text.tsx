@@ -44,6 +44,10 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color = "ink", className, ...props }: TextProps): ReactElement {
   return (
-    <NativeText className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)} {...props} />
+    <NativeText
+      lineBreakStrategyIOS="standard"
+      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      {...props}
+    />
   );
 }

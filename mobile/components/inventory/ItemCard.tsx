@@ -9,6 +9,7 @@ import { Pressable, View } from "react-native";
 import { Icon, StatusPill, Text } from "@/components/core";
 import { useItemTexts } from "@/hooks/inventory/useItemTexts";
 import { useUploadJobs } from "@/hooks/media/useUploads";
+import { useProfile } from "@/hooks/useAppContext";
 
 import { ItemCover } from "./ItemCover";
 import { ItemStatusPill } from "./ItemStatusPill";
@@ -50,6 +51,8 @@ export const ItemCard = memo(function ItemCard({
   const { t } = useTranslation();
   const { price, stock } = useItemTexts(item);
   const isUploading = useUploadJobs(item.id).length > 0;
+  // Another trader's grid holds only what is for sale, so "Available" would be on nearly every photo.
+  const hasStatusPill = useProfile().id === item.ownerId || item.status !== "available";
   const name = item.title || item.morph;
   const details = [item.hatchDate?.slice(0, 4), item.animalId];
   return (
@@ -70,11 +73,18 @@ export const ItemCard = memo(function ItemCard({
           {isUploading ? (
             <StatusPill tone="info" label={t("inventory.photosPending")} className="shrink" />
           ) : (
-            <ItemStatusPill item={item} />
+            hasStatusPill && <ItemStatusPill item={item} />
           )}
         </View>
         {stock !== "" && (
-          <StatusPill label={stock} tone="neutral" className="absolute left-2 top-2 max-w-[90%]" />
+          <StatusPill
+            label={stock}
+            tone="neutral"
+            className={clsx(
+              "absolute left-2 top-2",
+              isSelected === undefined ? "max-w-[90%]" : "max-w-[68%]",
+            )}
+          />
         )}
         {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>

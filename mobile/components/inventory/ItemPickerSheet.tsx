@@ -51,7 +51,9 @@ export function ItemPickerSheet({ ownerId, maxCount, onPick, onClose }: ItemPick
 
   const emptyHint = t(isOwner ? "inventory.picker.emptyOwn" : "inventory.picker.emptyTrader");
   const gridProps: StockGridProps = {
-    searchText, scrollKey: searchText, selectedItems: isMultiple ? itemsById : undefined,
+    searchText,
+    scrollKey: searchText,
+    selectedItems: isMultiple ? itemsById : undefined,
     onPress: isMultiple ? toggleItem : (item) => pickItems([item]),
     emptyState: searchText ? (
       <NoMatches />
@@ -72,7 +74,13 @@ export function ItemPickerSheet({ ownerId, maxCount, onPick, onClose }: ItemPick
     </>
   );
   return (
-    <Sheet isOpen layout="list" title={t("inventory.picker.title")} onClose={onClose} footer={footer}>
+    <Sheet
+      isOpen
+      layout="list"
+      title={t(isMultiple ? "inventory.picker.title" : "inventory.picker.singleTitle")}
+      onClose={onClose}
+      footer={footer}
+    >
       <SearchField
         label={t("inventory.search")}
         value={searchText}

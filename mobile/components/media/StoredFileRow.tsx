@@ -25,6 +25,7 @@ export function StoredFileRow({ url, title, hint }: StoredFileRowProps): ReactEl
   const isPhoto = isPhotoType(file?.mime);
   const isLoading = !file && !hasFailed;
   const typeName = file ? FILE_EXTENSIONS[file.mime].toUpperCase() : t("common.loading");
+  const detailLines = hasFailed ? [hint, t("media.fileNotLoaded")].filter(Boolean) : [hint ?? typeName];
   return (
     <>
       <Pressable
@@ -36,9 +37,11 @@ export function StoredFileRow({ url, title, hint }: StoredFileRowProps): ReactEl
         <FileThumbnail url={url} isPhoto={isPhoto} />
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" color="muted">
-            {hasFailed ? t("media.fileNotLoaded") : (hint ?? typeName)}
-          </Text>
+          {detailLines.map((line) => (
+            <Text key={line} variant="caption" color="muted">
+              {line}
+            </Text>
+          ))}
         </View>
         {isLoading ? <Spinner /> : <Icon icon={ChevronRight} color="muted" />}
       </Pressable>

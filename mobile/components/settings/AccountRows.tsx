@@ -31,7 +31,7 @@ export function AccountRows(): ReactElement {
   return (
     <Card>
       <ListRow icon={Ban} title={t("blocking.listTitle")} onPress={() => router.push("/blocked-users")} />
-      <ListRow icon={LogOut} title={t("settings.signOut.action")} onPress={confirmSignOut} />
+      <ListRow icon={LogOut} title={t("settings.signOut.action")} trailing={null} onPress={confirmSignOut} />
       <ListRow
         icon={Trash}
         tone="danger"

@@ -31,7 +31,7 @@ export function AppRoot(props: AppRootProps): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <View className="flex-1 items-center bg-peach">
-        <View className="w-full max-w-column flex-1 overflow-hidden bg-surface">
+        <View className="w-full max-w-column flex-1 overflow-hidden bg-surface web:shadow-xl">
           <CrashBoundary>
             <PortsProvider {...props} />
           </CrashBoundary>

@@ -11,6 +11,10 @@ import { useTranslatedText, type OnDemandTranslation } from "../useTranslatedTex
 /** How long after sending a message is left to the server's trigger before it is requested on demand. */
 const TRIGGER_GRACE_MS = 30_000;
 
+export function getRemainingGraceMs(sentAt: number): number {
+  return Math.max(0, Math.min(sentAt + TRIGGER_GRACE_MS - Date.now(), TRIGGER_GRACE_MS));
+}
+
 /** The text of a rendered message. With auto-translate on, a missing translation is requested once. */
 export function useMessageTranslation(message: Message, queue: TranslationQueue): OnDemandTranslation {
   const profile = useProfile();
@@ -22,8 +26,8 @@ export function useMessageTranslation(message: Message, queue: TranslationQueue)
 
   useEffect(() => {
     if (!isAutomatic) return undefined;
-    const delayMs = isProcessed ? 0 : Math.min(sentAt + TRIGGER_GRACE_MS - Date.now(), TRIGGER_GRACE_MS);
-    const timer = setTimeout(() => queue.requestTranslation(id), Math.max(delayMs, 0));
+    const delayMs = isProcessed ? 0 : getRemainingGraceMs(sentAt);
+    const timer = setTimeout(() => queue.requestTranslation(id), delayMs);
     return () => clearTimeout(timer);
   }, [isAutomatic, queue, id, sentAt, isProcessed]);
 

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { MissingScreen, Screen } from "@/components/core";
 import { TraderActions } from "@/components/traders/TraderActions";
 import { TraderProfile } from "@/components/traders/TraderProfile";
+import { TraderSkeleton } from "@/components/traders/TraderSkeleton";
 import { useTrader } from "@/hooks/account/useProfiles";
 import { useProfile } from "@/hooks/useAppContext";
 
@@ -16,7 +17,14 @@ export default function TraderScreen(): ReactElement {
   const isOwn = useProfile().id === userId;
   if (!trader.data) {
     const notFound = { icon: UserRoundX, title: t("common.deletedUser"), hint: t("trader.deleted") };
-    return <MissingScreen screenTitle={t("trader.title")} state={trader} notFound={notFound} />;
+    return (
+      <MissingScreen
+        skeleton={<TraderSkeleton />}
+        screenTitle={t("trader.title")}
+        state={trader}
+        notFound={notFound}
+      />
+    );
   }
   return (
     <Screen

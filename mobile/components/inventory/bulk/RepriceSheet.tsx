@@ -1,4 +1,10 @@
-import { AppError, getItemTitle, getRepricedFields, parsePriceChange, type PriceChangeInput } from "@hatchport/domain";
+import {
+  AppError,
+  getItemTitle,
+  getRepricedFields,
+  parsePriceChange,
+  type PriceChangeInput,
+} from "@hatchport/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +24,11 @@ export function RepriceSheet({ items, onDone, onClose }: BulkSheetProps): ReactE
   const { t } = useTranslation();
   const formatMoney = useMoneyFormat();
   const reprice = useRepriceItems();
-  const [input, setInput] = useState<PriceChangeInput>({ mode: "price", text: "", currency: items[0].currency });
+  const [input, setInput] = useState<PriceChangeInput>({
+    mode: "price",
+    text: "",
+    currency: items[0].currency,
+  });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const result = parsePriceChange(input, useLanguage());
   const change = result instanceof AppError ? undefined : result;
@@ -39,7 +49,14 @@ export function RepriceSheet({ items, onDone, onClose }: BulkSheetProps): ReactE
       title={t("inventory.reprice.title", { size: items.length })}
       onClose={onClose}
       hasUnsavedInput={input.text !== ""}
-      footer={<Button requiresConnection label={t("common.save")} isLoading={reprice.isPending} onPress={submitChange} />}
+      footer={
+        <Button
+          requiresConnection
+          label={t("common.save")}
+          isLoading={reprice.isPending}
+          onPress={submitChange}
+        />
+      }
     >
       <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
         {MODES.map((mode) => (
@@ -53,8 +70,18 @@ export function RepriceSheet({ items, onDone, onClose }: BulkSheetProps): ReactE
       </View>
       {input.mode === "price" ? (
         <View className="flex-row gap-3">
-          <AmountField label={t("inventory.fields.price")} currency={input.currency} className="flex-1" {...textProps} />
-          <CurrencyField value={input.currency} onChange={(currency) => setInput({ ...input, currency })} className="w-28" />
+          <AmountField
+            label={t("inventory.fields.price")}
+            currency={input.currency}
+            trailing={null}
+            className="flex-1"
+            {...textProps}
+          />
+          <CurrencyField
+            value={input.currency}
+            onChange={(currency) => setInput({ ...input, currency })}
+            className="w-28"
+          />
         </View>
       ) : (
         <TextField label={t("inventory.reprice.percent")} inputMode="decimal" {...textProps} />

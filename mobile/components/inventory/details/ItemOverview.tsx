@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DetailPanel, DetailRow, LinkedText, Text } from "@/components/core";
+import { DetailPanel, DetailRow, LinkedText, Text, Title } from "@/components/core";
 import { useItemTexts } from "@/hooks/inventory/useItemTexts";
 import { useProfile } from "@/hooks/useAppContext";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -39,9 +39,7 @@ export function ItemOverview({ item }: { item: InventoryItem }): ReactElement {
     <>
       <ItemGallery item={item} />
       <View className="gap-1">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
+        <Title maxLargeLength={56}>{title}</Title>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="heading" color="accent">
             {price}

@@ -43,15 +43,33 @@ export function ItemEditorScreen({ current }: { current?: EditedItem }): ReactEl
         maxCount={MAX_ITEM_PHOTOS}
       />
       <SpeciesField control={control} />
-      <FormTextField control={control} name="morph" label={t("inventory.fields.morph")} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="morph"
+        label={t("inventory.fields.morph")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <SexField control={control} />
       <HatchDateField control={control} />
       <FormHeading title={t("inventory.editor.sale")} />
       <SaleFields control={control} storedItem={current?.item} />
       <FormHeading title={t("inventory.editor.optional")} />
       <FormTextField control={control} name="title" label={t("inventory.fields.title")} />
-      <FormTextField control={control} name="animalId" label={t("inventory.fields.animalId")} autoCapitalize="characters" autoCorrect={false} />
-      <FormTextField multiline control={control} name="description" label={t("inventory.fields.description")} />
+      <FormTextField
+        control={control}
+        name="animalId"
+        label={t("inventory.fields.animalId")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label={t("inventory.fields.description")}
+        hint={t("inventory.editor.descriptionHint")}
+      />
       <FormTextField
         multiline
         control={control}

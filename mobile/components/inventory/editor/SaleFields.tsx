@@ -28,6 +28,7 @@ export function SaleFields({ control, storedItem }: SaleFieldsProps): ReactEleme
           name="priceMinor"
           label={t("inventory.fields.price")}
           currency={currency.value}
+          trailing={null}
           className="flex-1"
         />
         <CurrencyField value={currency.value} onChange={currency.onChange} className="w-28" />
@@ -37,7 +38,9 @@ export function SaleFields({ control, storedItem }: SaleFieldsProps): ReactEleme
           control={control}
           name="quantity"
           label={t("inventory.fields.quantity")}
-          hint={reservedQuantity > 0 ? t("inventory.partlyReserved", { reservedQuantity, quantity }) : undefined}
+          hint={
+            reservedQuantity > 0 ? t("inventory.partlyReserved", { reservedQuantity, quantity }) : undefined
+          }
           inputMode="numeric"
           className="flex-1"
         />

@@ -11,12 +11,24 @@ import { OUTCOME_TONES } from "./PlannedItemRow";
 
 const OUTCOMES = Object.keys(OUTCOME_TONES) as ImportOutcome[];
 
-function CountTile({ label, rowCount, tone }: { label: string; rowCount: number; tone: Tone }): ReactElement | null {
+function CountTile({
+  label,
+  rowCount,
+  tone,
+}: {
+  label: string;
+  rowCount: number;
+  tone: Tone;
+}): ReactElement | null {
   const language = useLanguage();
   const { fillClass, color } = TONES[tone];
   if (rowCount === 0) return null;
   return (
-    <View accessible testID="import-count" className={clsx("min-w-[30%] grow rounded-input px-3 py-2", fillClass)}>
+    <View
+      accessible
+      testID="import-count"
+      className={clsx("min-w-[40%] flex-1 rounded-input px-3 py-2", fillClass)}
+    >
       <Text variant="title" color={color}>
         {rowCount.toLocaleString(language)}
       </Text>
