@@ -5,7 +5,6 @@ import path from "node:path";
 import { defineConfig } from "vitest/config";
 
 const EMULATOR_OPTIONS = {
-  globalSetup: "support/backend.ts",
   setupFiles: "support/integrationSetup.ts",
   // Unlike production, the emulator never redelivers a trigger that it has dropped.
   retry: process.env.CI ? 2 : 0,
@@ -28,11 +27,20 @@ export default defineConfig({
         test: {
           name: "integration",
           include: ["{rules,integration,contracts}/**/*.test.ts"],
+          globalSetup: "support/backend.ts",
           ...EMULATOR_OPTIONS,
         },
       },
-      // The soak restarts the functions, which drops the triggers of any test that shares its emulators.
-      { extends: true, test: { name: "soak", include: ["soak/*.test.ts"], ...EMULATOR_OPTIONS } },
+      // The soak crashes the functions, which drops the triggers of any test that shares its emulators.
+      {
+        extends: true,
+        test: {
+          name: "soak",
+          include: ["soak/*.test.ts"],
+          globalSetup: "soak/backend.ts",
+          ...EMULATOR_OPTIONS,
+        },
+      },
     ],
   },
 });

@@ -4,6 +4,7 @@ import { FAILURE_TRIGGER } from "@hatchport/dev/translation";
 import fc from "fast-check";
 
 import { listChats } from "@/services/chat/conversationService";
+import { MessageFeed } from "@/services/chat/messageFeed";
 import { recordSeenPosition } from "@/services/chat/readMarkerService";
 
 import { startClient } from "../support/clients";
@@ -58,11 +59,13 @@ export async function runChatLoad(
   faults: FaultCounts,
 ) {
   const isOnline = () => trader.client.connectivity.getState().isOnline;
-  const assertOutboxIsShort = () =>
-    assert.ok(
-      trader.client.outbox.state.getState().messages.length <= MAX_UNSENT_MESSAGES,
-      "The outbox is stuck",
+  const waitForOutbox = (maxLength: number) =>
+    retryUntilSuccess(() =>
+      assert.ok(trader.client.outbox.state.getState().messages.length <= maxLength, "The outbox is stuck"),
     );
+  // One chat is open, and the others are prefetched.
+  const openChat = () => new MessageFeed(trader.client, selectElement(trader.conversationIds, seed)).start();
+  let closeChat = openChat();
 
   for (const step of fc.sample(chatStepArbitrary, { seed, numRuns: messageCount })) {
     const conversationId = selectElement(trader.conversationIds, step.conversationIndex);
@@ -83,10 +86,14 @@ export async function runChatLoad(
       await trader.client.setOnline(true);
     }
     if (step.restarts) {
+      closeChat();
       await restartClient(trader);
+      closeChat = openChat();
       faults.clientRestarts++;
     }
-    if (isOnline()) await retryUntilSuccess(assertOutboxIsShort);
+    if (isOnline()) await waitForOutbox(MAX_UNSENT_MESSAGES);
   }
   if (!isOnline()) await trader.client.setOnline(true);
+  await waitForOutbox(0);
+  closeChat();
 }

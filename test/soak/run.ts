@@ -2,8 +2,8 @@ import "../support/environment";
 
 import { DEAL_STATUSES } from "@hatchport/domain";
 
-import { startTestBackend } from "../support/backend";
 import { stopAllClients } from "../support/clients";
+import startSoakBackend from "./backend";
 import { runSoak } from "./runSoak";
 
 const LONG_SOAK = { traderCount: 50, roundCount: 25, messagesPerTraderAndRound: 8, dealsPerRound: 20 };
@@ -12,12 +12,15 @@ const LONG_SOAK = { traderCount: 50, roundCount: 25, messagesPerTraderAndRound: 
 async function runLongSoak() {
   const seed = Number(process.argv[2] ?? 1);
   if (!Number.isInteger(seed)) throw new Error(`The seed must be an integer, not "${process.argv[2]}"`);
-  const stopBackend = await startTestBackend();
+  const stopBackend = await startSoakBackend();
   try {
     const { messageCount, deals, faults } = await runSoak({
       ...LONG_SOAK,
       seed,
-      onRoundEnd: (roundNumber) => console.log(`Round ${roundNumber} of ${LONG_SOAK.roundCount}`),
+      onRoundEnd: (roundNumber) =>
+        console.log(
+          `Round ${roundNumber} of ${LONG_SOAK.roundCount} after ${Math.round(process.uptime())} s`,
+        ),
     });
     const dealCounts = DEAL_STATUSES.map((status) => [
       status,

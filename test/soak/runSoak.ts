@@ -2,9 +2,9 @@ import { selectElement } from "../support/randomDealCommands";
 import { readChatOffline, runChatLoad } from "./chatLoad";
 import { runDealLoad, type SoakDeal } from "./dealLoad";
 import { retryUntilSuccess } from "./retryUntilSuccess";
-import { redeliverDroppedTriggers, repeatTriggers, restartFunctions } from "./serverFaults";
+import { crashFunctions, redeliverCrashedTriggers, repeatTriggers } from "./serverFaults";
 import { createTraders, selectPartner, type FaultCounts, type SoakTrader } from "./traders";
-import { verifyChats, verifyDeal, verifyHoldings } from "./verification";
+import { verifyChats, verifyDeal, verifyHistories, verifyHoldings } from "./verification";
 
 /** Two deals of a round share a seller, so that they compete for the same stock at the same time. */
 const DEALS_PER_SELLER = 2;
@@ -14,7 +14,7 @@ export interface SoakOptions {
   /** Decides the messages, commands and client faults. Their interleaving is left to the machine. */
   seed: number;
   traderCount: number;
-  /** In each round every trader chats while the deals run and the functions restart once. */
+  /** In each round every trader chats while the deals run and the functions crash once. */
   roundCount: number;
   messagesPerTraderAndRound: number;
   dealsPerRound: number;
@@ -23,11 +23,6 @@ export interface SoakOptions {
 
 /** Triggers and listeners finish after the load, so a check is repeated until it holds or times out. */
 const VERIFICATION_OPTIONS = { timeoutMs: 180_000, intervalMs: 1000 };
-
-async function redeliverAndVerifyChats(trader: SoakTrader) {
-  await Promise.all(trader.conversationIds.map(redeliverDroppedTriggers));
-  await verifyChats(trader);
-}
 
 async function verifyAllDeals(traders: SoakTrader[], soakDeals: SoakDeal[]) {
   const deals = [];
@@ -40,10 +35,12 @@ async function verifyAllDeals(traders: SoakTrader[], soakDeals: SoakDeal[]) {
 export async function runSoak(options: SoakOptions) {
   const { traderCount, roundCount, messagesPerTraderAndRound, dealsPerRound } = options;
   const traders = await createTraders(traderCount);
+  const conversationIds = [...new Set(traders.flatMap((trader) => trader.conversationIds))];
   const faults: FaultCounts = {
     droppedConnections: 0,
     clientRestarts: 0,
-    functionsRestarts: 0,
+    functionCrashes: 0,
+    redeliveredTriggers: 0,
     repeatedTriggers: 0,
     repeatedCommands: 0,
     translatorFailures: 0,
@@ -60,16 +57,20 @@ export async function runSoak(options: SoakOptions) {
   }
 
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+    const roundStart = new Date();
     await Promise.all(traders.map((trader) => readChatOffline(trader, roundIndex)));
     await Promise.all([
       ...traders.map((trader) => runChatLoad(trader, messagesPerTraderAndRound, nextSeed++, faults)),
       ...Array.from({ length: dealsPerRound }, (_value, index) =>
         runDeal(roundIndex * dealsPerRound + index),
       ),
-      restartFunctions(faults),
+      crashFunctions((traderCount * messagesPerTraderAndRound) / 2, faults),
     ]);
-    for (const trader of traders)
-      await retryUntilSuccess(() => redeliverAndVerifyChats(trader), VERIFICATION_OPTIONS);
+    await redeliverCrashedTriggers(conversationIds, roundStart, faults);
+    for (const trader of traders) {
+      await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
+      await verifyHistories(trader);
+    }
     options.onRoundEnd?.(roundIndex + 1);
   }
 

@@ -1,38 +1,42 @@
 import assert from "node:assert/strict";
-import { readFile, utimes } from "node:fs/promises";
-import path from "node:path";
+import { readFile, stat } from "node:fs/promises";
 
 import { createDevServerPorts } from "@hatchport/dev/functions/ports";
 import { EMULATOR_LOG_FILE } from "@hatchport/dev/stack/emulators";
-import { RUNTIME_DIRECTORY } from "@hatchport/dev/stack/settings";
 import { decodeDocument, type Message } from "@hatchport/domain";
 import { processMessage } from "@hatchport/functions/chat/processMessage";
 import { getConversationRef } from "@hatchport/functions/chat/references";
 import { processDealEvent } from "@hatchport/functions/deals";
 
 import { readDeal, readDealEvents } from "../support/deals";
+import { CRASH_LOG_LINE, sendCrashSignal } from "./crashSignal";
 import { retryUntilSuccess } from "./retryUntilSuccess";
 import type { FaultCounts } from "./traders";
 
 const REPEATED_MESSAGE_COUNT = 5;
-const REDELIVERY_DELAY_MS = 30_000;
+const IDLE_DURATION_MS = 2500;
+const FINISH_LOG_LINE = 'Finished "';
 const ports = createDevServerPorts();
 
-async function countFunctionLoads() {
-  return (await readFile(EMULATOR_LOG_FILE, "utf8")).split("Loaded functions definitions").length;
+async function countLogLines(text: string) {
+  return (await readFile(EMULATOR_LOG_FILE, "utf8")).split(text).length - 1;
 }
 
-/** Touches a file of the bundle, upon which the emulator replaces every function process, as a deployment does. */
-export async function restartFunctions(faults: FaultCounts) {
-  const loadCount = await countFunctionLoads();
-  await utimes(path.join(RUNTIME_DIRECTORY, "functions/package.json"), new Date(), new Date());
+async function waitForLogLines(text: string, minCount: number) {
   await retryUntilSuccess(
-    async () => assert.ok((await countFunctionLoads()) > loadCount, "The functions did not restart"),
-    {
-      intervalMs: 500,
-    },
+    async () =>
+      assert.ok((await countLogLines(text)) >= minCount, `"${text}" was not logged ${minCount} times`),
+    { intervalMs: 200 },
   );
-  faults.functionsRestarts++;
+}
+
+/** Kills every function process once `invocationCount` more invocations have finished. */
+export async function crashFunctions(invocationCount: number, faults: FaultCounts) {
+  await waitForLogLines(FINISH_LOG_LINE, (await countLogLines(FINISH_LOG_LINE)) + invocationCount);
+  const crashCount = await countLogLines(CRASH_LOG_LINE);
+  sendCrashSignal();
+  await waitForLogLines(CRASH_LOG_LINE, crashCount + 1);
+  faults.functionCrashes++;
 }
 
 /** Delivers again, newest first, the triggers of a deal's events and of the last messages in its chat. */
@@ -55,14 +59,28 @@ export async function repeatTriggers(dealId: string, faults: FaultCounts) {
   faults.repeatedTriggers += messages.length + events.length;
 }
 
-/** Deployed triggers are delivered at least once, but the emulator can drop one. This delivers the overdue ones. */
-export async function redeliverDroppedTriggers(conversationId: string) {
-  const overdueMessages = getConversationRef(conversationId)
-    .collection("messages")
-    .where("sentAt", "<", new Date(Date.now() - REDELIVERY_DELAY_MS));
-  for (const message of (await overdueMessages.get()).docs.map(decodeDocument<Message>)) {
-    if (message.isProcessed) continue;
-    console.warn(`Redelivering the trigger of messageId=${message.id}`);
-    await processMessage(ports, message);
+async function waitForIdleFunctions() {
+  await retryUntilSuccess(
+    async () =>
+      assert.ok(
+        Date.now() - (await stat(EMULATOR_LOG_FILE)).mtimeMs > IDLE_DURATION_MS,
+        "The functions are busy",
+      ),
+    { timeoutMs: 600_000, intervalMs: 200 },
+  );
+}
+
+/** Production retries a trigger that crashed and the emulator does not, so this does once the backlog is done. */
+export async function redeliverCrashedTriggers(conversationIds: string[], since: Date, faults: FaultCounts) {
+  await waitForIdleFunctions();
+  for (const conversationId of conversationIds) {
+    const { docs } = await getConversationRef(conversationId)
+      .collection("messages")
+      .where("sentAt", ">=", since)
+      .get();
+    for (const message of docs.map(decodeDocument<Message>).filter(({ isProcessed }) => !isProcessed)) {
+      await processMessage(ports, message);
+      faults.redeliveredTriggers++;
+    }
   }
 }

@@ -16,5 +16,7 @@ test("nothing is lost, doubled or reordered under every kind of fault", { timeou
   expect(messageCount).toBe(150);
   expect(deals).toHaveLength(6);
   expect(deals.map((deal) => deal.status)).toContain("completed");
-  expect(Object.values(faults)).not.toContain(0);
+  const { redeliveredTriggers, ...injectedFaults } = faults;
+  expect(redeliveredTriggers).toBeLessThan(messageCount);
+  expect(Object.values(injectedFaults)).not.toContain(0);
 });

@@ -26,7 +26,8 @@ export interface SoakTrader {
 export interface FaultCounts {
   droppedConnections: number;
   clientRestarts: number;
-  functionsRestarts: number;
+  functionCrashes: number;
+  redeliveredTriggers: number;
   repeatedTriggers: number;
   repeatedCommands: number;
   translatorFailures: number;

@@ -11,12 +11,15 @@ import {
 import { getConversationRef, getUserRef } from "@hatchport/functions/chat/references";
 
 import { listChats } from "@/services/chat/conversationService";
+import { MessageFeed } from "@/services/chat/messageFeed";
+import { MESSAGE_PAGE_SIZE } from "@/services/chat/messageQueries";
 import { listDeals } from "@/services/deals/dealService";
 
 import { assertEventLog, assertSingleOpenOffer, assertStock, assertTotals } from "../support/dealInvariants";
 import { readDeal, readDealEvents, readOffers, readProofs } from "../support/deals";
 import { readItem } from "../support/items";
 import type { SoakDeal } from "./dealLoad";
+import { retryUntilSuccess } from "./retryUntilSuccess";
 import type { SoakTrader } from "./traders";
 
 async function readMessages(conversationId: string) {
@@ -52,6 +55,23 @@ export async function verifyChats({ userId, client, conversationIds, sentBodies,
     assert.equal(chat?.unreadCount ?? 0, received.length - readCount);
     const readMarker = await getUserRef(userId).collection("readMarkers").doc(conversationId).get();
     assert.equal(readMarker.get("readCount") ?? 0, readCount);
+  }
+}
+
+/** Opens each of a trader's chats, and checks that it ends with the server's messages, without a gap. */
+export async function verifyHistories({ client, conversationIds }: SoakTrader) {
+  for (const conversationId of conversationIds) {
+    const expectedMessages = await readMessages(conversationId);
+    const feed = new MessageFeed(client, conversationId);
+    const stopFeed = feed.start();
+    await retryUntilSuccess(
+      () => {
+        const { messages = [] } = feed.state.getState();
+        assert.deepEqual(messages, expectedMessages.slice(-Math.max(messages.length, MESSAGE_PAGE_SIZE)));
+      },
+      { intervalMs: 10 },
+    );
+    stopFeed();
   }
 }
 
