@@ -1,19 +1,15 @@
 import { applyStockCheck, decodeDocument, type Deal, type DealEvent } from "@hatchport/domain";
 
 import { updateDeal } from "./commitDealChange";
+import { buildItemSaleQueries } from "./itemSaleQueries";
 import { readStockItems } from "./readStock";
-import { getDealRef, getDealsRef } from "./references";
-
-/** Firestore's limit for `array-contains-any`. */
-const MAX_IDS_PER_QUERY = 30;
+import { getDealRef } from "./references";
 
 /** Marks each open offer on `itemIds` that can no longer be filled, and unmarks each that can again. */
 export async function refreshOpenOffers(sellerId: string, itemIds: string[]): Promise<void> {
-  const openOffers = getDealsRef().where("sellerId", "==", sellerId).where("currentOfferState", "==", "open");
   const dealIds = new Set<string>();
-  for (let start = 0; start < itemIds.length; start += MAX_IDS_PER_QUERY) {
-    const batchIds = itemIds.slice(start, start + MAX_IDS_PER_QUERY);
-    const { docs } = await openOffers.where("itemIds", "array-contains-any", batchIds).select().get();
+  for (const sales of buildItemSaleQueries(sellerId, itemIds)) {
+    const { docs } = await sales.where("currentOfferState", "==", "open").select().get();
     for (const { id } of docs) dealIds.add(id);
   }
   await Promise.all(

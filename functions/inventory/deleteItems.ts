@@ -5,9 +5,11 @@ import {
   type DeletionResult,
   type InventoryItem,
 } from "@hatchport/domain";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import { FieldValue } from "firebase-admin/firestore";
 
 import { getDatabase } from "../common/firestore";
+import { buildItemSaleQueries } from "../deals/itemSaleQueries";
+import { refreshOpenOffers } from "../deals/refreshOpenOffers";
 import { readOwnItems } from "./readOwnItems";
 import { getItemNoteRef, getItemRef, getItemTranslationRef } from "./references";
 
@@ -26,26 +28,27 @@ const TOMBSTONE_FIELDS: Omit<InventoryItem, "id" | "ownerId" | "currency" | "upd
   listed: false,
 };
 
-async function readActiveSales(transaction: Transaction, sellerId: string): Promise<DealItems[]> {
-  const { docs } = await transaction.get(
-    getDatabase()
-      .collection("deals")
-      .where("sellerId", "==", sellerId)
-      .where("status", "in", ACTIVE_DEAL_STATUSES)
-      .select("itemIds"),
-  );
-  return docs.map(decodeDocument<DealItems>);
+/** A deal past negotiation has reserved its items, so only reserved items are looked up in those. */
+async function readActiveSales(sellerId: string, items: InventoryItem[]): Promise<DealItems[]> {
+  const queries = ACTIVE_DEAL_STATUSES.flatMap((status) => {
+    const itemIds = items
+      .filter((item) => status === "negotiating" || item.reservedQuantity > 0)
+      .map((item) => item.id);
+    return buildItemSaleQueries(sellerId, itemIds).map((sales) => sales.where("status", "==", status));
+  });
+  const results = await Promise.all(queries.map((query) => query.select("itemIds").get()));
+  return results.flatMap(({ docs }) => docs.map(decodeDocument<DealItems>));
 }
 
 /** Replaces each item that is in no active deal with a tombstone, and erases its note and translations. */
-export function deleteItems(ownerId: string, itemIds: string[]): Promise<DeletionResult> {
+function writeTombstones(ownerId: string, itemIds: string[]): Promise<DeletionResult> {
   return getDatabase().runTransaction(async (transaction) => {
-    const [items, notes, activeSales] = await Promise.all([
+    const [items, notes] = await Promise.all([
       readOwnItems(transaction, ownerId, itemIds),
       transaction.getAll(...itemIds.map((itemId) => getItemNoteRef(ownerId, itemId))),
-      readActiveSales(transaction, ownerId),
     ]);
-    const blockingDeals = activeSales.filter((deal) => deal.itemIds.some((id) => itemIds.includes(id)));
+    // The deals need no lock: a reservation writes the items, which this transaction has locked.
+    const blockingDeals = await readActiveSales(ownerId, items);
     const dealItemIds = new Set(blockingDeals.flatMap((deal) => deal.itemIds));
     const updatedAt = FieldValue.serverTimestamp();
     items.forEach(({ id, currency }, index) => {
@@ -56,7 +59,17 @@ export function deleteItems(ownerId: string, itemIds: string[]): Promise<Deletio
     });
     return {
       blockedItemIds: itemIds.filter((id) => dealItemIds.has(id)),
-      dealIds: blockingDeals.map((deal) => deal.id),
+      dealIds: [...new Set(blockingDeals.map((deal) => deal.id))],
     };
   });
+}
+
+/** Deletes the items that are in no active deal. An offer made during the deletion is marked unavailable. */
+export async function deleteItems(ownerId: string, itemIds: string[]): Promise<DeletionResult> {
+  const result = await writeTombstones(ownerId, itemIds);
+  await refreshOpenOffers(
+    ownerId,
+    itemIds.filter((id) => !result.blockedItemIds.includes(id)),
+  );
+  return result;
 }
