@@ -3,8 +3,22 @@ import { getAvailableQuantity, getItemStatus, getItemTitle, type InventoryItem }
 import type { Deal, DealStatus } from "./deal";
 import type { DealLine } from "./offer";
 
+/** The fields of an item that the deal rules use. */
+export const STOCK_ITEM_FIELDS = [
+  "ownerId",
+  "isDeleted",
+  "listed",
+  "quantity",
+  "reservedQuantity",
+  "status",
+  "title",
+  "morph",
+  "species",
+] as const;
+export type StockItem = Pick<InventoryItem, "id" | (typeof STOCK_ITEM_FIELDS)[number]>;
+
 /** Inventory items by id. An item that was deleted, or that the actor may not see, is absent. */
-export type StockItems = ReadonlyMap<string, InventoryItem>;
+export type StockItems = ReadonlyMap<string, StockItem>;
 
 export type StockUpdate = Pick<InventoryItem, "id" | "quantity" | "reservedQuantity" | "status" | "listed">;
 export type StockEffect = "reserve" | "sell" | "release" | "releaseUnlisted";

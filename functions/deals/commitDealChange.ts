@@ -1,5 +1,5 @@
 import { getStockUpdates, type Deal, type DealChange, type StockItems } from "@hatchport/domain";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import { FieldValue, type DocumentReference, type Transaction } from "firebase-admin/firestore";
 
 import { getMessageRef, getUserRef } from "../chat/references";
 import { decodeSnapshot, encodeDocument, getDatabase } from "../common/firestore";
@@ -9,6 +9,10 @@ import { readStockItems } from "./readStock";
 import { getDealCollection, getDealRef, getProofHashRef } from "./references";
 
 export interface EvaluatedChange extends DealChange {
+  /** Absent for a new deal. */
+  previousDeal?: Deal;
+  /** The actor's hourly count, including this command. */
+  rateWindow?: { ref: DocumentReference; fields: object };
   /** The deal's items, if the transaction has already read them. */
   stockItems?: StockItems;
 }
@@ -27,8 +31,9 @@ async function writeStockAndTradeCounts(
     stockItems ?? readStockItems(transaction, deal.itemIds),
     stockEffect === "sell" ? transaction.getAll(...deal.partyIds.map(getUserRef)) : [],
   ]);
-  for (const { id, ...fields } of getStockUpdates(stockEffect, deal.items, items)) {
-    transaction.update(getItemRef(id), { ...fields, updatedAt: FieldValue.serverTimestamp() });
+  for (const update of getStockUpdates(stockEffect, deal.items, items)) {
+    const fields = getChangedFields(items.get(update.id)!, update);
+    transaction.update(getItemRef(update.id), { ...fields, updatedAt: FieldValue.serverTimestamp() });
   }
   for (const profile of profiles) {
     if (profile.exists) transaction.update(profile.ref, { completedDealCount: FieldValue.increment(1) });
@@ -48,8 +53,26 @@ function writeOffersAndProofs(transaction: Transaction, change: DealChange): voi
   }
 }
 
-function writeDealAndEvent(transaction: Transaction, { deal, event }: DealChange): void {
-  transaction.set(getDealRef(deal.id), { ...encodeFields(deal), updatedAt: FieldValue.serverTimestamp() });
+/** The deal rules replace a value instead of mutating it, so values are compared by identity. */
+function getChangedFields<Document extends object>(
+  previous: Document,
+  next: Partial<Document>,
+): Record<string, unknown> {
+  const entries = Object.entries(next).filter(([name, value]) => value !== previous[name as keyof Document]);
+  return encodeDocument(
+    Object.fromEntries(entries.map(([name, value]) => [name, value ?? FieldValue.delete()])),
+  );
+}
+
+/** Writes only what changed, because most commands leave the up to 200 lines as they are. */
+function writeDeal(transaction: Transaction, { deal, previousDeal }: EvaluatedChange): void {
+  const updatedAt = FieldValue.serverTimestamp();
+  if (previousDeal)
+    transaction.update(getDealRef(deal.id), { ...getChangedFields(previousDeal, deal), updatedAt });
+  else transaction.create(getDealRef(deal.id), { ...encodeFields(deal), updatedAt });
+}
+
+function writeEventAndMessage(transaction: Transaction, { deal, event }: DealChange): void {
   if (!event) return;
   transaction.create(getDealCollection(deal.id, "events").doc(event.id), encodeFields(event));
   const message = buildDealMessage(deal, event);
@@ -63,7 +86,9 @@ function writeDealAndEvent(transaction: Transaction, { deal, event }: DealChange
 export async function writeDealChange(transaction: Transaction, change: EvaluatedChange): Promise<void> {
   await writeStockAndTradeCounts(transaction, change);
   writeOffersAndProofs(transaction, change);
-  writeDealAndEvent(transaction, change);
+  writeDeal(transaction, change);
+  writeEventAndMessage(transaction, change);
+  if (change.rateWindow) transaction.set(change.rateWindow.ref, change.rateWindow.fields);
 }
 
 type ChangeResult = EvaluatedChange | undefined;
@@ -86,6 +111,7 @@ export function updateDeal(
 ): Promise<ChangeResult> {
   return commitDealChange(async (transaction) => {
     const deal = decodeSnapshot<Deal>(await transaction.get(getDealRef(dealId)));
-    return deal && evaluate(deal, transaction);
+    const change = deal && (await evaluate(deal, transaction));
+    return change && { ...change, previousDeal: deal };
   });
 }

@@ -2,11 +2,12 @@ import {
   AppError,
   getConversationId,
   getLineItemIds,
+  STOCK_ITEM_FIELDS,
   toTraderSummary,
   type Deal,
   type DealCommandContext,
   type DealLine,
-  type User,
+  type TraderSummary,
 } from "@hatchport/domain";
 import type { Transaction } from "firebase-admin/firestore";
 
@@ -17,28 +18,35 @@ import { decodeStockItems, selectVisibleItems } from "./readStock";
 
 type OfferContext = Pick<DealCommandContext, "items" | "isBlocked"> & Pick<Deal, "parties">;
 
+/** Reads outside the transaction: a conversation is never deleted, and a lock would hold up its chat triggers. */
+async function isConversationOpen(conversationId: string): Promise<boolean> {
+  return (await getConversationRef(conversationId).get()).exists;
+}
+
 /** Reads, in one round trip, what a new offer with `lines` is checked against. */
 export async function readOfferContext(
   transaction: Transaction,
   actorId: string,
-  { sellerId, buyerId, itemIds = [] }: { sellerId: string; buyerId: string; itemIds?: string[] },
+  deal: Pick<Deal, "sellerId" | "buyerId"> & Partial<Deal>,
   lines: DealLine[],
 ): Promise<OfferContext> {
+  const { sellerId, buyerId, itemIds = [] } = deal;
   const conversationId = getConversationId(sellerId, buyerId);
-  const [conversation, [sellerProfile, buyerProfile, sellerBlock, buyerBlock, ...items]] = await Promise.all([
-    // A conversation is never deleted, and locking it would hold up the trigger of each chat message.
-    getConversationRef(conversationId).get(),
-    transaction.getAll(
-      getUserRef(sellerId),
-      getUserRef(buyerId),
-      getBlockRef(sellerId, buyerId),
-      getBlockRef(buyerId, sellerId),
-      ...getLineItemIds(lines).map(getItemRef),
-    ),
-  ]);
-  const seller = decodeSnapshot<User>(sellerProfile);
-  const buyer = decodeSnapshot<User>(buyerProfile);
-  if (!conversation.exists || !seller || !buyer) {
+  const [hasConversation, [sellerProfile, buyerProfile, sellerBlock, buyerBlock, ...items]] =
+    await Promise.all([
+      deal.conversationId !== undefined || isConversationOpen(conversationId),
+      transaction.getAll(
+        getUserRef(sellerId),
+        getUserRef(buyerId),
+        getBlockRef(sellerId, buyerId),
+        getBlockRef(buyerId, sellerId),
+        ...getLineItemIds(lines).map(getItemRef),
+        { fieldMask: ["displayName", "country", ...STOCK_ITEM_FIELDS] },
+      ),
+    ]);
+  const seller = decodeSnapshot<TraderSummary>(sellerProfile);
+  const buyer = decodeSnapshot<TraderSummary>(buyerProfile);
+  if (!hasConversation || !seller || !buyer) {
     throw new AppError("notFound", `conversationId=${conversationId} or one of its members does not exist`);
   }
   return {

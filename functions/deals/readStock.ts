@@ -1,4 +1,4 @@
-import type { InventoryItem, StockItems } from "@hatchport/domain";
+import { STOCK_ITEM_FIELDS, type StockItem, type StockItems } from "@hatchport/domain";
 import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
 
 import { getConversationRef } from "../chat/references";
@@ -6,15 +6,18 @@ import { decodeSnapshot } from "../common/firestore";
 import { getItemRef } from "../inventory/references";
 
 export function decodeStockItems(snapshots: DocumentSnapshot[]): StockItems {
-  const items = snapshots.flatMap((snapshot) => decodeSnapshot<InventoryItem>(snapshot) ?? []);
+  const items = snapshots.flatMap((snapshot) => decodeSnapshot<StockItem>(snapshot) ?? []);
   return new Map(items.filter((item) => !item.isDeleted).map((item) => [item.id, item]));
 }
 
 export async function readStockItems(transaction: Transaction, itemIds: string[]): Promise<StockItems> {
-  return decodeStockItems(itemIds.length > 0 ? await transaction.getAll(...itemIds.map(getItemRef)) : []);
+  if (itemIds.length === 0) return new Map();
+  return decodeStockItems(
+    await transaction.getAll(...itemIds.map(getItemRef), { fieldMask: [...STOCK_ITEM_FIELDS] }),
+  );
 }
 
-async function wasSharedByOwner(item: InventoryItem, conversationId: string): Promise<boolean> {
+async function wasSharedByOwner(item: StockItem, conversationId: string): Promise<boolean> {
   const shares = await getConversationRef(conversationId)
     .collection("messages")
     .where("listingRef.itemId", "==", item.id)

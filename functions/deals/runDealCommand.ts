@@ -3,29 +3,21 @@ import {
   applyDealCommand,
   applyDealCreation,
   getCommandFileUrls,
-  getDealRole,
   type Deal,
   type DealCommand,
   type DealCommandContext,
-  type DealFile,
 } from "@hatchport/domain";
 import type { Transaction } from "firebase-admin/firestore";
 
-import { decodeSnapshot, getDatabase } from "../common/firestore";
+import { decodeSnapshot } from "../common/firestore";
+import { addToRateWindow, getRateWindowRef } from "../common/rateLimit";
 import type { ServerMediaStore } from "../media/serverMediaStore";
+import { assertParty } from "./assertParty";
+import { getCommandRateLimit } from "./commandRateLimit";
 import { commitDealChange, type EvaluatedChange } from "./commitDealChange";
 import { readDealFiles } from "./readDealFiles";
 import { readOfferContext } from "./readOfferContext";
 import { getDealCollection, getDealRef, getProofHashRef } from "./references";
-
-type Parties = Pick<Deal, "sellerId" | "buyerId">;
-
-/** An outsider gets the same answer whether or not the deal exists. */
-function assertParty(deal: Parties | undefined, actorId: string): asserts deal is Parties {
-  if (!deal || !getDealRole(deal, actorId)) {
-    throw new AppError("forbidden", `userId=${actorId} is not a party to this deal`);
-  }
-}
 
 /** Returns undefined when the command has been applied before. */
 export async function evaluateDealCommand(
@@ -36,12 +28,15 @@ export async function evaluateDealCommand(
   const { dealId, clientId } = command;
   const { actorId, files } = request;
   const proofHashRefs = command.type === "uploadProof" ? [getProofHashRef(actorId, files[0].sha256)] : [];
-  const [dealSnapshot, event, ...proofHashes] = await transaction.getAll(
+  const rateLimit = getCommandRateLimit(command, actorId);
+  const [dealSnapshot, event, windowSnapshot, ...proofHashes] = await transaction.getAll(
     getDealRef(dealId),
     getDealCollection(dealId, "events").doc(clientId),
+    getRateWindowRef(actorId, rateLimit),
     ...proofHashRefs,
   );
   if (event.get("actorId") === actorId) return undefined;
+  const rateWindow = { ref: windowSnapshot.ref, fields: addToRateWindow(windowSnapshot, rateLimit) };
   const isProofReused = proofHashes.some((proofHash) => proofHash.exists);
   const context: DealCommandContext = { ...request, isProofReused, items: new Map(), isBlocked: false };
 
@@ -54,33 +49,20 @@ export async function evaluateDealCommand(
       command,
       command.terms.lines,
     );
-    return applyDealCreation(command, parties, { ...context, ...offerContext });
+    return { ...applyDealCreation(command, parties, { ...context, ...offerContext }), rateWindow };
   }
 
   const deal = decodeSnapshot<Deal>(dealSnapshot);
   assertParty(deal, actorId);
   if (event.exists) throw new AppError("invalidInput", `clientId=${clientId} is already in use`);
-  if (!("terms" in command) && command.type !== "acceptOffer")
-    return applyDealCommand(deal, command, context);
+  if (!("terms" in command) && command.type !== "acceptOffer") {
+    return { ...applyDealCommand(deal, command, context), previousDeal: deal, rateWindow };
+  }
 
   const lines = "terms" in command ? command.terms.lines : deal.items;
   const { items, isBlocked } = await readOfferContext(transaction, actorId, deal, lines);
-  return { ...applyDealCommand(deal, command, { ...context, items, isBlocked }), stockItems: items };
-}
-
-/** Downloads happen before the transaction, so that they hold no lock. */
-async function readCommandFiles(
-  mediaStore: ServerMediaStore | undefined,
-  actorId: string,
-  command: DealCommand,
-): Promise<DealFile[]> {
-  const urls = getCommandFileUrls(command);
-  if (urls.length === 0) return [];
-  const [snapshot] = await getDatabase().getAll(getDealRef(command.dealId), {
-    fieldMask: ["sellerId", "buyerId"],
-  });
-  assertParty(decodeSnapshot<Parties>(snapshot), actorId);
-  return readDealFiles(mediaStore, command.dealId, actorId, urls);
+  const change = applyDealCommand(deal, command, { ...context, items, isBlocked });
+  return { ...change, previousDeal: deal, stockItems: items, rateWindow };
 }
 
 /** Applies one command in one transaction. Repeating its `clientId` succeeds and changes nothing. */
@@ -89,7 +71,8 @@ export async function runDealCommand(
   actorId: string,
   command: DealCommand,
 ): Promise<void> {
-  const files = await readCommandFiles(mediaStore, actorId, command);
+  // Downloads happen before the transaction, so that they hold no lock.
+  const files = await readDealFiles(mediaStore, command.dealId, actorId, getCommandFileUrls(command));
   await commitDealChange((transaction) =>
     evaluateDealCommand(transaction, command, { actorId, files, now: Date.now() }),
   );
