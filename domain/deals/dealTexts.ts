@@ -1,5 +1,9 @@
-import type { Translatable } from "../languages";
+import * as z from "zod";
+
+import { documentIdSchema } from "../common";
+import { getTranslationStatus, languageSchema, type Language, type Translatable } from "../languages";
 import type { DealEvent } from "./events";
+import { DEAL_LIMITS } from "./fields";
 
 /** A text that a party wrote in a deal, with its translations. */
 export interface DealText extends Translatable {
@@ -8,12 +12,23 @@ export interface DealText extends Translatable {
   authorId: string;
 }
 
-/** The document `deals/{dealId}/texts/{eventId}`. It is separate from its event, which never changes. */
+/** The document `deals/{dealId}/texts/{id}`, which never changes. It has its event's id unless a reader requested it. */
 export interface DealTextBatch {
   id: string;
   sequence: number;
   texts: DealText[];
 }
+
+/** A card shows the lines of two offers, a note and shipping terms. */
+const MAX_TEXTS_PER_REQUEST = 2 * DEAL_LIMITS.lineCount + 2;
+
+export const translateDealTextsSchema = z.object({
+  dealId: documentIdSchema,
+  originals: z.array(z.string().max(DEAL_LIMITS.longTextLength)).min(1).max(MAX_TEXTS_PER_REQUEST),
+  language: languageSchema,
+});
+
+export type TranslateDealTextsInput = z.infer<typeof translateDealTextsSchema>;
 
 function getPayloadTexts({ payload }: DealEvent): string[] {
   if ("lines" in payload) {
@@ -32,8 +47,19 @@ export function getTranslatableTexts(event: DealEvent): string[] {
   return [...new Set(getPayloadTexts(event))].filter(Boolean);
 }
 
-/** Returns undefined until the server has translated `original`. */
+/** Merges every translation of `original`. Returns undefined until the server has attempted one. */
 export function findDealText(texts: DealText[] | undefined, original: string): DealText | undefined {
-  const matches = texts?.filter((text) => text.original === original);
-  return matches?.find((text) => !text.translationFailed) ?? matches?.[0];
+  const attempts = texts?.filter((text) => text.original === original) ?? [];
+  if (attempts.length === 0) return undefined;
+  const text = attempts.find((attempt) => !attempt.translationFailed) ?? attempts[0];
+  return {
+    ...text,
+    authorId: attempts[0].authorId,
+    translations: Object.assign({}, ...attempts.map((attempt) => attempt.translations)),
+  };
+}
+
+/** Whether `text` was written in `language` or has been translated into it. */
+export function isReadableIn(text: DealText, language: Language): boolean {
+  return ["notNeeded", "translated"].includes(getTranslationStatus(text, language));
 }

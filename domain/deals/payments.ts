@@ -36,19 +36,24 @@ export interface PaymentProof extends ProofFields {
 
 export type ProofStatus = "pending" | "acknowledged" | "rejected";
 
-export function getProofStatus(proof: PaymentProof): ProofStatus {
-  if (proof.acknowledged) return "acknowledged";
-  return proof.rejectionReason === undefined ? "pending" : "rejected";
-}
-
 /** Returns the rest of the deposit while that is unpaid, and otherwise all that is due. */
 export function getNextPaymentMinor({ deposit, paidMinor, dueMinor }: Deal): number {
   const depositDueMinor = (deposit?.amountMinor ?? 0) - paidMinor;
   return depositDueMinor > 0 ? Math.min(depositDueMinor, dueMinor) : dueMinor;
 }
 
+/** Returns the unpaid deposit or all that is due, whichever `proof` is nearer to. */
+export function getExpectedPaymentMinor(
+  deal: Deal,
+  proof: Pick<ProofFields, "amountMinor" | "currency">,
+): number {
+  const nextPaymentMinor = getNextPaymentMinor(deal);
+  const isNearerToDue =
+    proof.currency === deal.currency && proof.amountMinor > (nextPaymentMinor + deal.dueMinor) / 2;
+  return isNearerToDue ? deal.dueMinor : nextPaymentMinor;
+}
+
 /** A proof matches when it is in the deal's currency and equals the unpaid deposit or all that is due. */
 export function isProofMismatch(deal: Deal, proof: Pick<ProofFields, "amountMinor" | "currency">): boolean {
-  const expectedAmounts = [getNextPaymentMinor(deal), deal.dueMinor];
-  return proof.currency !== deal.currency || !expectedAmounts.includes(proof.amountMinor);
+  return proof.currency !== deal.currency || proof.amountMinor !== getExpectedPaymentMinor(deal, proof);
 }

@@ -106,7 +106,7 @@ const TRANSITIONS: Record<DealAction, Transition> = {
 
 export const DEAL_ACTIONS = Object.keys(TRANSITIONS) as DealAction[];
 
-function hasDeletedParty(deal: Deal): boolean {
+export function hasDeletedParty(deal: Deal): boolean {
   return Object.values(deal.parties).some((party) => party.isDeleted);
 }
 

@@ -1,5 +1,12 @@
 import { AppError } from "../common";
-import { verifyEventChain, type Deal, type DealEvent, type DealText, type OfferState } from "../deals";
+import {
+  verifyEventChain,
+  type Deal,
+  type DealEvent,
+  type DealText,
+  type OfferState,
+  type ProofStatus,
+} from "../deals";
 
 type EventOfType<Type extends DealEvent["type"]> = Extract<DealEvent, { type: Type }>;
 
@@ -27,7 +34,7 @@ export interface DealRecord {
   textsByOriginal: Map<string, DealText[]>;
 }
 
-function collectOffers(deal: Deal, events: DealEvent[]): Map<string, RecordedOffer> {
+export function collectOffers(deal: Deal, events: DealEvent[]): Map<string, RecordedOffer> {
   const offers = new Map<string, RecordedOffer>();
   for (const event of events) {
     if (event.type === "offerMade" || event.type === "offerCountered") {
@@ -41,7 +48,12 @@ function collectOffers(deal: Deal, events: DealEvent[]): Map<string, RecordedOff
   return offers;
 }
 
-function collectProofs(events: DealEvent[]): Map<string, RecordedProof> {
+export function getProofStatus({ answer }: Pick<RecordedProof, "answer">): ProofStatus {
+  if (!answer) return "pending";
+  return answer.type === "proofRejected" ? "rejected" : "acknowledged";
+}
+
+export function collectProofs(events: DealEvent[]): Map<string, RecordedProof> {
   const proofs = new Map<string, RecordedProof>();
   for (const event of events) {
     switch (event.type) {

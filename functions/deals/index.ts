@@ -1,4 +1,9 @@
-import { dealCommandSchema, decodeDocument, type DealEvent } from "@hatchport/domain";
+import {
+  dealCommandSchema,
+  decodeDocument,
+  translateDealTextsSchema,
+  type DealEvent,
+} from "@hatchport/domain";
 import { onDocumentCreated } from "firebase-functions/firestore";
 import { onSchedule } from "firebase-functions/scheduler";
 
@@ -9,6 +14,7 @@ import { TRANSLATION_RUNTIME_OPTIONS } from "../translation";
 import { refreshCompetingOffers } from "./refreshOpenOffers";
 import { runDealCommand } from "./runDealCommand";
 import { sweepDealDeadlines } from "./sweepDeadlines";
+import { translateDealTexts } from "./translateDealTexts";
 import { translateEventTexts } from "./translateEventTexts";
 
 /** Does the work that a command does not wait for. */
@@ -24,6 +30,12 @@ export function createDealFunctions(ports: ServerPorts): FunctionGroup {
       (callerId, command) => runDealCommand(ports.mediaStore, callerId, command),
       // Hashing holds one file of up to 10 MB in memory for each concurrent request.
       { memory: "1GiB" },
+    ),
+
+    translateDealTexts: defineCallable(
+      translateDealTextsSchema,
+      (callerId, input) => translateDealTexts(ports.translator, callerId, input),
+      TRANSLATION_RUNTIME_OPTIONS,
     ),
 
     onDealEventCreated: onDocumentCreated(

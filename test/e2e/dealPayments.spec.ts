@@ -75,6 +75,20 @@ test("the seller is warned of a reused proof and answers that nothing arrived", 
   await expect(seller.page.getByTestId("due-amount")).toHaveText("460.00 EUR");
 });
 
+test("the seller answers the second of two proofs first", async ({ createTrader }) => {
+  const [seller, buyer] = [await createTrader(), await createAccount()];
+  const deal = await uploadProof(
+    await uploadProof(await createDeal(seller.id, buyer.id, { status: "agreed" })),
+  );
+  const screen = await openDeal(seller, deal.id);
+  const proofs = seller.page.getByTestId("proof");
+
+  await screen.getControl("button", "deals.actions.acknowledgeProof", proofs.nth(1)).click();
+  await screen.submitDialog("deals.actions.acknowledgeProof");
+
+  await expect(proofs).toContainText([screen.t("proofStatus.pending"), screen.t("proofStatus.acknowledged")]);
+});
+
 test("the seller can settle a deal with less than is due", async ({ createTrader }) => {
   const [seller, buyer] = [await createTrader(), await createAccount()];
   const deal = await uploadProof(await createDeal(seller.id, buyer.id, { status: "agreed" }));

@@ -1,6 +1,9 @@
 import { SEED_PASSWORD } from "@hatchport/dev/seed/traders";
+import { requestAccountDeletion } from "@hatchport/functions/accounts/requestDeletion";
 import type { Page } from "@playwright/test";
 
+import { createAccount } from "../support/accounts";
+import { openDeal } from "../support/dealPage";
 import { createDeal } from "../support/deals";
 import { sendText } from "../support/pages";
 import { expect, openChat, test } from "./fixtures";
@@ -31,4 +34,16 @@ test("deleting an account needs the password, and leaves the chat under “Delet
   await expect(seller.page.getByText("Deleted user").first()).toBeVisible();
   await expect(seller.page.getByTestId("message-list")).toContainText("Deal cancelled: account deleted");
   await expect(seller.page.getByTestId("message-text")).toHaveText("Is she eating?");
+});
+
+test("a seller closes a shipped deal as completed after the buyer deleted their account", async ({
+  createTrader,
+}) => {
+  const [seller, buyer] = [await createTrader(), await createAccount()];
+  const screen = await openDeal(seller, (await createDeal(seller.id, buyer.id, { status: "shipped" })).id);
+  await requestAccountDeletion(buyer.id, Date.now());
+
+  await screen.confirmAction("completeDeal");
+
+  await screen.expectStatus("completed");
 });

@@ -1,3 +1,5 @@
+import { getUserRef } from "@hatchport/functions/chat/references";
+
 import { createAccount } from "../support/accounts";
 import { DealPage, openDeal } from "../support/dealPage";
 import { buildLine, buildTerms, createDeal, readDeal, runCommandAs } from "../support/deals";
@@ -140,4 +142,36 @@ test("a rejected offer can be followed by a new one, which its author can withdr
     "Offer rejected",
     "New offer",
   ]);
+});
+
+test("after a change of language an old note is translated", async ({ createTrader }) => {
+  const [seller, buyer] = [await createTrader({ language: "ja" }), await createAccount()];
+  const screen = await openDeal(
+    seller,
+    (await createDeal(seller.id, buyer.id, { note: "Is she eating?" })).id,
+  );
+  await expect(screen.getControl("button", "translation.showOriginal")).toBeVisible();
+
+  await getUserRef(seller.id).update({ language: "de" });
+
+  await expect(seller.page.getByTestId("deal-summary")).toContainText("Frisst sie?");
+});
+
+test("“Translate” retries a note whose translation failed", async ({ createTrader }) => {
+  const [seller, buyer] = [await createTrader({ language: "ja" }), await createAccount()];
+  const screen = await openDeal(
+    seller,
+    (await createDeal(seller.id, buyer.id, { note: "Is she eating?" })).id,
+  );
+  await expect(screen.getControl("button", "translation.showOriginal")).toBeVisible();
+  await seller.page.route("**/translateDealTexts", (route) => route.abort());
+  await getUserRef(seller.id).update({ language: "de" });
+  const germanScreen = new DealPage({ ...seller, language: "de" });
+  const summary = seller.page.getByTestId("deal-summary");
+  await expect(summary).toContainText(germanScreen.t("translation.unavailable"));
+  await seller.page.unrouteAll();
+
+  await germanScreen.pressButton("translation.translate");
+
+  await expect(summary).toContainText("Frisst sie?");
 });

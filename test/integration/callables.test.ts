@@ -11,7 +11,7 @@ const CALLABLE_NAMES = Object.entries<any>(createFunctions(createDevServerPorts(
   .map(([name]) => name);
 
 const OVERSIZED_ID = "x".repeat(100_000);
-const ID_FIELDS = ["otherUserId", "conversationId", "dealId", "streamId", "clientId"];
+const ID_FIELDS = ["otherUserId", "conversationId", "dealId", "streamId", "clientId", "itemId"];
 
 let signedIn: Client;
 let signedOut: Client;

@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 
 import {
+  collectOffers,
+  collectProofs,
+  getProofStatus,
   verifyEventChain,
   type Deal,
   type DealEvent,
@@ -49,8 +52,14 @@ export function assertEventLog({ deal, offers, proofs, events }: DealDocuments) 
   assert.ok(verifyEventChain(deal, events), `The event chain of dealId=${deal.id} is broken`);
   assert.equal(events.length, deal.eventCount);
   assert.equal(events.at(-1)?.status, deal.status);
-  assert.equal(events.filter((event) => "lines" in event.payload).length, offers.length);
-  assert.equal(events.filter((event) => event.type === "proofUploaded").length, proofs.length);
+  assert.deepEqual(
+    [...collectOffers(deal, events)].map(([id, offer]) => [id, offer.state]),
+    offers.map((offer) => [offer.id, offer.state]),
+  );
+  assert.deepEqual(
+    [...collectProofs(events)].map(([id, proof]) => [id, getProofStatus(proof) === "acknowledged"]),
+    proofs.map((proof) => [proof.id, proof.acknowledged]),
+  );
 }
 
 /** Recomputes an item's figures from the deals alone. */

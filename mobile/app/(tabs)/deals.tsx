@@ -11,14 +11,15 @@ import { DealsEmptyState } from "@/components/deals/list/DealsEmptyState";
 import { DealViewChips } from "@/components/deals/list/DealViewChips";
 import { useExportDeals } from "@/hooks/clients/useExportDeals";
 import { getViewFilter, type DealView } from "@/hooks/deals/dealViews";
-import { useTotalDealCount } from "@/hooks/deals/useDeals";
+import { useHasNoDeals } from "@/hooks/deals/useDeals";
 
 export default function DealsScreen(): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<DealView>("all");
   const [searchText, setSearchText] = useState("");
-  const hasDeals = useTotalDealCount("dealCount") > 0;
+  const hasNoDeals = useHasNoDeals();
   const exportDeals = useExportDeals();
+  if (hasNoDeals) return <DealsEmptyState hasDeals={false} />;
   return (
     <View className="flex-1">
       <View className="mb-1 ml-gutter mr-2 mt-3 flex-row items-center">
@@ -32,7 +33,7 @@ export default function DealsScreen(): ReactElement {
         <IconButton
           icon={FileDown}
           label={t("clients.exportDeals")}
-          isDisabled={!hasDeals || exportDeals.isPending}
+          isDisabled={exportDeals.isPending}
           onPress={exportDeals.mutate}
         />
       </View>
@@ -40,7 +41,7 @@ export default function DealsScreen(): ReactElement {
       <DealList
         key={view}
         filter={getViewFilter(view, searchText)}
-        emptyState={searchText ? <NoMatches /> : <DealsEmptyState hasDeals={hasDeals} />}
+        emptyState={searchText ? <NoMatches /> : <DealsEmptyState hasDeals />}
       />
     </View>
   );

@@ -14,7 +14,7 @@ import { BalanceCard } from "./BalanceCard";
 import { ClientNoteCard } from "./ClientNoteCard";
 
 function renderDeal({ item }: { item: Deal }): ReactElement {
-  return <DealRow deal={item} />;
+  return <DealRow hidesCounterpart deal={item} />;
 }
 
 /** The user's totals, private note and deals with one client. */

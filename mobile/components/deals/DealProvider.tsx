@@ -2,17 +2,17 @@ import { getAvailableActions, type Deal, type DealAction } from "@hatchport/doma
 import { useState, type ReactElement, type ReactNode } from "react";
 
 import { DealContext, type DealActionTarget } from "@/hooks/deals/useDealContext";
-import { useDealTexts } from "@/hooks/deals/useDealSources";
+import { useDealLog } from "@/hooks/deals/useDealLog";
 import { isDirectAction, useDirectActions } from "@/hooks/deals/useDirectActions";
 import { useProfile } from "@/hooks/useAppContext";
 
 import { ACTION_SHEETS } from "./forms/actionSheets";
 import type { OpenedAction } from "./forms/actionSheetProps";
 
-/** Provides a deal with its texts and actions, and renders the form of the action that was started. */
+/** Provides a deal with its log and actions, and renders the form of the action that was started. */
 export function DealProvider({ deal, children }: { deal: Deal; children: ReactNode }): ReactElement {
   const availableActions = getAvailableActions(deal, useProfile().id);
-  const texts = useDealTexts(deal.id);
+  const log = useDealLog(deal);
   const { pendingAction, runAction } = useDirectActions(deal);
   const [openedAction, setOpenedAction] = useState<OpenedAction>();
   const ActionSheet = openedAction && ACTION_SHEETS[openedAction.action];
@@ -23,7 +23,7 @@ export function DealProvider({ deal, children }: { deal: Deal; children: ReactNo
   }
 
   return (
-    <DealContext value={{ deal, texts, availableActions, pendingAction, startAction }}>
+    <DealContext value={{ ...log, deal, availableActions, pendingAction, startAction }}>
       {children}
       {ActionSheet && <ActionSheet {...openedAction} onClose={() => setOpenedAction(undefined)} />}
     </DealContext>

@@ -13,11 +13,18 @@ import { getTraderName } from "@/utils/traderName";
 
 import { DealStatusPill } from "./DealStatusPill";
 
-export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactElement {
+interface DealRowProps {
+  deal: Deal;
+  /** In a list of one trader's deals, the user's role takes the place of that trader. */
+  hidesCounterpart?: boolean;
+}
+
+export const DealRow = memo(function DealRow({ deal, hidesCounterpart }: DealRowProps): ReactElement {
   const { t } = useTranslation();
   const { id: userId, language } = useProfile();
   const formatMoney = useMoneyFormat();
   const counterpart = deal.parties[getCounterpartId(deal, userId)];
+  const roleTitle = t(deal.sellerId === userId ? "deals.ownSale" : "deals.ownPurchase");
   const [firstLine, ...otherLines] = deal.items.filter((line) => !line.isCost);
   const isOwnTurn = isWaitingOn(deal, userId);
   const nextStepKey = getNextStepKey(deal, userId);
@@ -28,11 +35,11 @@ export const DealRow = memo(function DealRow({ deal }: { deal: Deal }): ReactEle
       onPress={() => router.push(`/deal/${deal.id}`)}
       className="flex-row gap-3 pl-gutter pt-3 active:bg-field"
     >
-      <Avatar trader={counterpart} size={48} />
+      {!hidesCounterpart && <Avatar trader={counterpart} size={48} />}
       <View className="flex-1 gap-1 border-b border-field pb-3 pr-gutter">
         <View className="flex-row items-center gap-2">
           <Text variant="heading" numberOfLines={1} className="flex-1">
-            {getTraderName(counterpart, t)}
+            {hidesCounterpart ? roleTitle : getTraderName(counterpart, t)}
           </Text>
           <Text variant="strong">{formatMoney(deal.totalMinor, deal.currency)}</Text>
         </View>

@@ -1,8 +1,20 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
-import { TranslationToggle } from "@/components/core";
+import { TranslationControls, TranslationToggle } from "@/components/core";
 import type { DealTranslation } from "@/hooks/deals/useDealTranslation";
 
-export function DealTranslationToggle({ translation }: { translation: DealTranslation }): ReactElement[] {
-  return translation.states.map((state, index) => <TranslationToggle key={index} state={state} />);
+/** "Show original" for the texts that are translated, and "Translate" for those that are not. */
+export function DealTranslationToggle({ translation }: { translation: DealTranslation }): ReactElement {
+  const { toggleState, requestState } = translation;
+  return (
+    <>
+      <TranslationToggle state={toggleState} />
+      {requestState && (
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <TranslationControls translation={requestState} />
+        </View>
+      )}
+    </>
+  );
 }

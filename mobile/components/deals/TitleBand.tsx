@@ -18,9 +18,14 @@ interface TitleBandProps {
 export function TitleBand({ icon, title, isActive, children }: TitleBandProps): ReactElement {
   const color = isActive ? "on-primary" : "secondary";
   return (
-    <View className={clsx("flex-row items-center gap-2 px-3.5 py-2.5", isActive ? "bg-primary" : "bg-line")}>
+    <View
+      className={clsx(
+        "flex-row flex-wrap items-center gap-2 px-3.5 py-2.5",
+        isActive ? "bg-primary" : "bg-line",
+      )}
+    >
       <Icon icon={icon} color={color} size={18} />
-      <Text variant="strong" color={color} className="flex-1">
+      <Text variant="strong" color={color} className="grow">
         {title}
       </Text>
       {children}

@@ -20,7 +20,7 @@ export function AmountField({ currency, value = "", hint, ...props }: AmountFiel
       inputMode="decimal"
       autoCorrect={false}
       value={value}
-      hint={isReformatted ? `= ${parsedText}` : hint}
+      hint={isReformatted ? parsedText : hint}
       trailing={
         <Text variant="label" color="muted" className="pr-3">
           {currency}

@@ -42,7 +42,7 @@ function OfferPlaceholder(): ReactElement {
 function OfferCardContent({ offerId }: { offerId: string }): ReactElement {
   const { t } = useTranslation();
   const { deal, availableActions } = useDealContext();
-  const { offer, previousOffer } = useOffer(deal, offerId);
+  const { offer, previousOffer } = useOffer(offerId);
   if (!offer) return <OfferPlaceholder />;
   const isCurrent = offerId === deal.currentOfferId;
   const actions = availableActions.filter((action) => isCurrent && OFFER_ACTIONS.includes(action));

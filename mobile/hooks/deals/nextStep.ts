@@ -1,8 +1,16 @@
-import { getNextPaymentMinor, isWaitingOn, type Deal } from "@hatchport/domain";
+import {
+  ACTIVE_DEAL_STATUSES,
+  getNextPaymentMinor,
+  hasDeletedParty,
+  isWaitingOn,
+  type Deal,
+} from "@hatchport/domain";
 import type { ParseKeys } from "i18next";
 
 /** Returns the key of the text that says what a deal waits for, or undefined when nothing is left to do. */
 export function getNextStepKey(deal: Deal, userId: string): ParseKeys | undefined {
+  const isAbandoned = ACTIVE_DEAL_STATUSES.includes(deal.status) && hasDeletedParty(deal);
+  if (isAbandoned && !isWaitingOn(deal, userId)) return "dealEvents.partyDeleted";
   // Whoever asked to cancel can still owe an answer to a proof or a ship date.
   const hasOtherOwnStep = deal.cancelRequest?.byUserId === userId && isWaitingOn(deal, userId);
   if (deal.cancelRequest && !hasOtherOwnStep) return "dealEvents.cancelRequested";

@@ -1,5 +1,7 @@
-import type { Deal, DealAction, DealText, Paper } from "@hatchport/domain";
+import type { Deal, DealAction, Paper } from "@hatchport/domain";
 import { createContext, useContext } from "react";
+
+import type { DealLog } from "./useDealLog";
 
 /** The proof or paper that an action is about. */
 export interface DealActionTarget {
@@ -8,9 +10,8 @@ export interface DealActionTarget {
   paper?: Paper;
 }
 
-export interface DealContextValue {
+export interface DealContextValue extends DealLog {
   deal: Deal;
-  texts: DealText[] | undefined;
   /** What the signed-in user can do now, the most important action first. */
   availableActions: DealAction[];
   /** The action whose command is in flight. */

@@ -1,33 +1,46 @@
-import { findDealText, getTranslationStatus } from "@hatchport/domain";
+import { findDealText, isReadableIn } from "@hatchport/domain";
 
 import { useProfile } from "../useAppContext";
-import { useTranslatedText, type TranslatedTextState } from "../useTranslatedText";
+import { useTranslatedText, type OnDemandTranslation, type TranslatedTextState } from "../useTranslatedText";
 import { useDealContext } from "./useDealContext";
+import { useTranslationRequest } from "./useTranslationRequest";
 
 export interface DealTranslation {
   getText(original: string): string;
-  /** One state for the texts that were translated, and one for those whose translation failed. */
-  states: TranslatedTextState[];
+  /** The state of the texts that are translated. */
+  toggleState: TranslatedTextState;
+  /** The state of the texts that are not, if there are any. */
+  requestState?: OnDemandTranslation;
 }
 
 /** Translates several texts of the current deal together, so that one toggle shows all their originals. */
 export function useDealTranslation(originals: string[]): DealTranslation {
-  const { texts } = useDealContext();
+  const { deal, texts } = useDealContext();
   const { id: userId, language } = useProfile();
-  const receivedTexts = originals
+  const receivedTexts = [...new Set(originals)]
     .flatMap((original) => findDealText(texts, original) ?? [])
     .filter((text) => text.authorId !== userId);
   const translated = receivedTexts.find(
     ({ original, translations }) => (translations[language] ?? original) !== original,
   );
-  const failed = receivedTexts.find((text) => getTranslationStatus(text, language) === "failed");
-  const translatedState = useTranslatedText(translated?.original ?? "", translated, false);
-  const failedState = useTranslatedText(failed?.original ?? "", failed, false);
+  const toggleState = useTranslatedText(originals.join("\n"), translated, false);
+  const request = useTranslationRequest(
+    deal.id,
+    receivedTexts.filter((text) => !isReadableIn(text, language)),
+  );
   return {
-    states: [translatedState, failedState],
+    toggleState,
     getText(original) {
-      if (!translatedState.isShowingTranslation) return original;
+      if (!toggleState.isShowingTranslation) return original;
       return findDealText(receivedTexts, original)?.translations[language] ?? original;
+    },
+    requestState: request && {
+      ...toggleState,
+      ...request,
+      requestTranslation() {
+        toggleState.setPrefersTranslation(true);
+        request.requestTranslation();
+      },
     },
   };
 }

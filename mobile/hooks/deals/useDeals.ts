@@ -37,6 +37,14 @@ export function useDealCounts(): Partial<Record<DealStatus, DealCounts>> {
   return useLocalQuery({ collections: [DEALS], key: ["dealCounts"] }, countDealsByStatus).data ?? {};
 }
 
+/** False while the deals are still loading. */
+export function useHasNoDeals(): boolean {
+  const { data: latestDeals } = useLocalList({ collections: [DEALS], key: ["latestDeal"] }, (session) =>
+    listDeals(session, {}, 1),
+  );
+  return latestDeals?.length === 0;
+}
+
 /** Sums one of the counts over all statuses. */
 export function useTotalDealCount(countName: keyof DealCounts): number {
   return Object.values(useDealCounts()).reduce((total, counts) => total + counts[countName], 0);

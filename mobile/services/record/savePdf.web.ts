@@ -14,7 +14,13 @@ export async function savePdf(fileName: string, html: string): Promise<void> {
     document.body.append(frame);
   });
 
+  // The browser names the PDF after the top document, not the frame.
+  const appTitle = document.title;
+  document.title = fileName;
   const frameWindow = frame.contentWindow!;
-  frameWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
+  frameWindow.addEventListener("afterprint", () => {
+    document.title = appTitle;
+    setTimeout(() => frame.remove());
+  });
   frameWindow.print();
 }

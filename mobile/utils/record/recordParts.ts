@@ -1,6 +1,6 @@
 import {
   findDealText,
-  getTranslationStatus,
+  isReadableIn,
   LANGUAGE_CODES,
   LANGUAGES,
   type DealEvent,
@@ -33,7 +33,7 @@ function renderTextVersion(label: string, language: Language, text: string): Htm
 /** Puts a party's words beside their translation, including the one that the other party read. */
 export function renderProse(original: string, { record, language, t }: RecordContext): Html {
   const text = findDealText(record.textsByOriginal.get(original), original);
-  const isReadable = text && ["notNeeded", "translated"].includes(getTranslationStatus(text, language));
+  const isReadable = text && isReadableIn(text, language);
   const warning = !isReadable && html`<small>${t("translation.unavailable")}</small>`;
   const translations = LANGUAGE_CODES.flatMap((code) => {
     const translation = text?.translations[code] ?? original;

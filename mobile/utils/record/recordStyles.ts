@@ -32,6 +32,8 @@ const DOCUMENT_RULES = `
   .fingerprint code { font-size: 14pt; font-weight: bold; }
   .columns { display: flex; gap: 10pt; }
   .columns > * { flex: 1; min-width: 0; }
+  .versions { flex-wrap: wrap; }
+  .versions > * { flex-basis: 40%; }
   .versions > * + * { padding-left: 8pt; border-left: 1.5pt solid ${COLORS.peach}; }
   .party { padding: 9pt 12pt; border-radius: 8pt; background: ${COLORS.field}; }
   .party strong { font-size: 12pt; }
@@ -57,8 +59,10 @@ const DOCUMENT_RULES = `
 
 /** `fingerprint` is inserted unescaped, so it must be the hex digits of a verified hash. */
 export function renderStyles(fingerprint: string): Html {
+  // The empty top box replaces the browser's own header, whose time is not in UTC.
   const pageRule = `@page {
     margin: ${PDF_PAGE.margin}pt;
+    @top-center { content: ""; }
     @bottom-left { content: "${fingerprint}"; ${FOOTER_STYLE} }
     @bottom-right { content: counter(page) " / " counter(pages); ${FOOTER_STYLE} }
   }`;

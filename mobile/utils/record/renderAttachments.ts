@@ -1,18 +1,13 @@
-import type { Paper, ProofStatus, RecordedProof } from "@hatchport/domain";
+import { getProofStatus, type Paper, type RecordedProof } from "@hatchport/domain";
 
 import { buildDealDetails, getPaperDetails } from "../dealDetails";
 import { getDealEventDetails } from "../dealEventDetails";
 import { html, type Html } from "./html";
 import { renderByline, renderCard, renderDetails, renderPill, type RecordContext } from "./recordParts";
 
-function getAnswerStatus(answer: RecordedProof["answer"]): ProofStatus {
-  if (!answer) return "pending";
-  return answer.type === "proofRejected" ? "rejected" : "acknowledged";
-}
-
 export function renderProof({ number, event, answer }: RecordedProof, context: RecordContext): Html {
   const { t } = context;
-  const status = getAnswerStatus(answer);
+  const status = getProofStatus({ answer });
   const { details, files } = getDealEventDetails(event, context);
   const answerDetails = answer ? getDealEventDetails(answer, context).details : [];
   const heading = [

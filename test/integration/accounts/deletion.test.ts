@@ -76,6 +76,10 @@ describe("after an account is deleted", () => {
     await blockUser(deletedUser, "someone");
     const streamId = await startStream(deletedUser);
     await vi.waitUntil(async () => (await listDeals(deletedUser, {})).length === 3, WAIT_OPTIONS);
+    // As in the app, signing out stops the session, so that no download in flight refills the store.
+    deletedUser.auth.onAuthStateChanged((user) => {
+      if (!user) void deletedUser.stop();
+    });
 
     await deleteAccount(deletedUser, SEED_PASSWORD);
 
@@ -84,7 +88,8 @@ describe("after an account is deleted", () => {
   });
 
   test("its sign-in no longer works", async () => {
-    const attempt = signIn(deletedUser.auth, { email: deletedUser.account.email, password: SEED_PASSWORD });
+    const { auth } = await createClient();
+    const attempt = signIn(auth, { email: deletedUser.account.email, password: SEED_PASSWORD });
     await expect(attempt).rejects.toMatchObject({ code: "wrongCredentials" });
   });
 

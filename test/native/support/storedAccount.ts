@@ -3,13 +3,8 @@ import { CONVERSATIONS, READ_MARKERS } from "@/services/chat/conversationService
 import { StoredMessages } from "@/services/chat/storedMessages";
 import { getProfileSource } from "@/services/account/profileService";
 import { CLIENT_NOTES } from "@/services/clients/clientNoteService";
+import { getEventCollection } from "@/services/deals/dealLog";
 import { DEALS } from "@/services/deals/dealService";
-import {
-  getEventsSource,
-  getOffersSource,
-  getProofsSource,
-  getTextsSource,
-} from "@/services/deals/dealSources";
 import { INVENTORY, ITEM_NOTES } from "@/services/inventory/inventoryQueries";
 import { LocalStore } from "@/services/storage/localStore";
 import { openDatabase } from "@/services/storage/openDatabase";
@@ -46,11 +41,8 @@ export async function storeAccountData({ hasProfile }: { hasProfile: boolean }) 
   await store.putDocuments(CLIENT_NOTES, [
     { id: PARTNER.id, text: "Has a table at Hamm", tags: ["Repeat"], updatedAt: 1 },
   ]);
-  for (const { deal, events, offers, proofs } of [OFFER_LOG, SHIPPED_LOG]) {
+  for (const { deal, events } of [OFFER_LOG, SHIPPED_LOG]) {
     await store.putDocuments(DEALS, [deal]);
-    await storeSnapshot(getEventsSource(deal.id), events);
-    await storeSnapshot(getOffersSource(deal.id), offers);
-    await storeSnapshot(getProofsSource(deal.id), proofs);
-    await storeSnapshot(getTextsSource(deal.id), []);
+    await store.putDocuments(getEventCollection(deal.id), events);
   }
 }

@@ -1,3 +1,4 @@
+import { applyPartyDeletion } from "@hatchport/domain";
 import { expect, test } from "vitest";
 
 import { getNextStepKey } from "@/hooks/deals/nextStep";
@@ -24,4 +25,10 @@ test("each party's next step is the request that they have to answer", () => {
 
   expect(getNextStepKey(deal, LOG_SELLER.id)).toBe("dealEvents.shipDateProposed");
   expect(getNextStepKey(deal, LOG_BUYER.id)).toBe("dealEvents.cancelRequested");
+});
+
+test("a deal that waits on a deleted account says so", () => {
+  const { deal } = applyPartyDeletion(createPaidLog().deal, LOG_SELLER.id, 0)!;
+
+  expect(getNextStepKey(deal, LOG_BUYER.id)).toBe("dealEvents.partyDeleted");
 });

@@ -4,6 +4,7 @@ import {
   getAvailableActions,
   getDealFingerprint,
   getNextPaymentMinor,
+  getExpectedPaymentMinor,
   isProofMismatch,
   verifyEventChain,
   type DealCommandBody,
@@ -115,6 +116,11 @@ describe("payments", () => {
     [46_000, "USD", true],
   ])("a proof of %i %s is a mismatch: %s", (amountMinor, currency, expected) => {
     expect(isProofMismatch(createAgreedDeal({ deposit }), { amountMinor, currency })).toBe(expected);
+  });
+
+  test("a proof of nearly the total is compared with the total, not the deposit", () => {
+    const deal = createAgreedDeal({ deposit });
+    expect(getExpectedPaymentMinor(deal, { amountMinor: 45_000, currency: "EUR" })).toBe(46_000);
   });
 
   test("the seller can settle for less than the total, as after bank fees", () => {

@@ -10,8 +10,9 @@ import { ActionButton } from "./ActionButton";
 function isNextStep(deal: Deal, action: DealAction): boolean {
   if (action === "uploadProof") return deal.pendingProofIds.length === 0;
   if (action === "addShipment") return !deal.weatherHold && deal.shipDate?.isConfirmed !== false;
-  if (action === "confirmDelivery") return !deal.problem;
-  return action !== "withdrawOffer" && action !== "withdrawCancel";
+  if (action === "confirmDelivery") return !deal.problem && !deal.cancelRequest;
+  if (action === "confirmRefund") return deal.refund?.state === "sent";
+  return action !== "withdrawOffer";
 }
 
 /** The first action is filled if it is the next step, and the others are outlined below it. */

@@ -15,7 +15,6 @@ const FOOTER_ACTIONS: DealAction[] = [
   ...OFFER_ACTIONS,
   "confirmCancel",
   "declineCancel",
-  "withdrawCancel",
   "uploadProof",
   "acknowledgeProof",
   "rejectProof",
@@ -25,11 +24,16 @@ const FOOTER_ACTIONS: DealAction[] = [
   "markRefundSent",
   "confirmRefund",
   "reportProblem",
-  "withdrawProblem",
 ];
 
-/** These start from the checklist. */
-const PAPER_ACTIONS: DealAction[] = ["addPaper", "updatePaper", "removePaper"];
+/** These start from the checklist, or from the notice that they withdraw. */
+const INLINE_ACTIONS: DealAction[] = [
+  "addPaper",
+  "updatePaper",
+  "removePaper",
+  "withdrawCancel",
+  "withdrawProblem",
+];
 
 export function getFooterActions(availableActions: DealAction[]): DealAction[] {
   return availableActions
@@ -38,6 +42,6 @@ export function getFooterActions(availableActions: DealAction[]): DealAction[] {
 }
 
 export function getMenuActions(availableActions: DealAction[]): DealAction[] {
-  const placedActions = [...getFooterActions(availableActions), ...PAPER_ACTIONS];
+  const placedActions = [...getFooterActions(availableActions), ...INLINE_ACTIONS];
   return availableActions.filter((action) => !placedActions.includes(action));
 }

@@ -16,6 +16,7 @@ import { DealMenu } from "../actions/DealMenu";
 import { CounterpartLabel } from "../CounterpartLabel";
 import { HistorySection } from "../history/HistorySection";
 import { PapersSection } from "../papers/PapersSection";
+import { NextProofCaption } from "../payment/NextProofCaption";
 import { PaymentSection } from "../payment/PaymentSection";
 import { ShippingSection } from "../shipping/ShippingSection";
 import { DealNotices } from "./DealNotices";
@@ -31,7 +32,12 @@ export function DealDetail(): ReactElement {
   const isShippingFirst = deal.status === "paid" || deal.status === "shipped";
   const headerActions = (
     <>
-      <IconButton icon={MessageCircle} color="accent" label={t("deals.openChat")} onPress={() => router.navigate(`/chat/${deal.conversationId}`)} />
+      <IconButton
+        icon={MessageCircle}
+        color="accent"
+        label={t("deals.openChat")}
+        onPress={() => router.navigate(`/chat/${deal.conversationId}`)}
+      />
       <DealMenu />
     </>
   );
@@ -39,13 +45,19 @@ export function DealDetail(): ReactElement {
   const footer = (hasUploads || footerActions.length > 0) && (
     <>
       <PendingUploads subjectId={deal.id} />
+      {footerActions[0] === "acknowledgeProof" && <NextProofCaption />}
       <ActionButtons actions={footerActions} />
     </>
   );
   return (
     <Screen
       background="canvas"
-      title={<CounterpartLabel counterpart={deal.parties[getCounterpartId(deal, userId)]} ownRole={getDealRole(deal, userId)} />}
+      title={
+        <CounterpartLabel
+          counterpart={deal.parties[getCounterpartId(deal, userId)]}
+          ownRole={getDealRole(deal, userId)}
+        />
+      }
       headerActions={headerActions}
       footer={footer}
     >

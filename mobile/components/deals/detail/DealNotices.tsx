@@ -27,29 +27,60 @@ export function DealNotices(): ReactElement {
   return (
     <>
       {!isSeller && status === "agreed" && <InstructionsChangeNotice field="paymentInstructions" />}
-      {isSeller && (status === "agreed" || status === "paid") && <InstructionsChangeNotice field="deliveryDetails" />}
+      {isSeller && (status === "agreed" || status === "paid") && (
+        <InstructionsChangeNotice field="deliveryDetails" />
+      )}
       {availableActions.includes("unarchiveDeal") && (
         <Notice tone="neutral" icon={Archive} message={t("deals.archivedHint")}>
           <ActionButton action="unarchiveDeal" className="mt-1" />
         </Notice>
       )}
-      {availableActions.includes("completeDeal") && <Notice icon={UserRoundX} message={t("deals.partyDeleted")} />}
+      {availableActions.includes("completeDeal") && (
+        <Notice icon={UserRoundX} message={t("deals.partyDeleted")} />
+      )}
       {cancelRequest && (
-        <StatementNotice tone="warning" icon={Ban} title={t("dealEvents.cancelRequested")} authorId={cancelRequest.byUserId} text={cancelRequest.reason} />
+        <StatementNotice
+          tone="warning"
+          icon={Ban}
+          title={t("dealEvents.cancelRequested")}
+          authorId={cancelRequest.byUserId}
+          text={cancelRequest.reason}
+        >
+          <ActionButton action="withdrawCancel" className="mt-2" />
+        </StatementNotice>
       )}
       {cancellation && (
-        <StatementNotice tone="neutral" icon={Ban} title={t("dealEvents.cancelled")} authorId={cancellation.byUserId} text={cancellation.reason} />
+        <StatementNotice
+          tone="neutral"
+          icon={Ban}
+          title={t("dealEvents.cancelled")}
+          authorId={cancellation.byUserId}
+          text={cancellation.reason}
+        />
       )}
-      {isSeller && cancellation?.fromStatus === "shipped" && deal.itemIds.length > 0 && <Notice message={t("deals.cancel.relist")} />}
+      {isSeller && cancellation?.fromStatus === "shipped" && deal.itemIds.length > 0 && (
+        <Notice message={t("deals.cancel.relist")} />
+      )}
       {problem && <ProblemNotice problem={problem} />}
       {weatherHold && (
-        <StatementNotice tone="warning" icon={Thermometer} title={t("dealEvents.weatherHoldStarted")} authorId={weatherHold.byUserId} text={weatherHold.note}>
+        <StatementNotice
+          tone="warning"
+          icon={Thermometer}
+          title={t("dealEvents.weatherHoldStarted")}
+          authorId={weatherHold.byUserId}
+          text={weatherHold.note}
+        >
           <ActionButton action="liftWeatherHold" className="mt-2" />
         </StatementNotice>
       )}
       <ShipDateProposalNotice />
       {autoCompleteAt !== undefined && (
-        <Notice icon={Clock} message={t("deals.shipping.autoCompletion", { date: formatInstant(autoCompleteAt, "date", language) })} />
+        <Notice
+          icon={Clock}
+          message={t("deals.shipping.autoCompletion", {
+            date: formatInstant(autoCompleteAt, "date", language),
+          })}
+        />
       )}
     </>
   );

@@ -43,7 +43,7 @@ export function DealSummaryCard(): ReactElement {
   const { t } = useTranslation();
   const { deal } = useDealContext();
   const isSeller = deal.sellerId === useProfile().id;
-  const { offer, previousOffer } = useOffer(deal, deal.currentOfferId);
+  const { offer, previousOffer } = useOffer(deal.currentOfferId);
   return (
     <Card testID="deal-summary">
       <TitleBand

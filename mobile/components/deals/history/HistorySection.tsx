@@ -4,12 +4,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { InlineAction, LoadableView, Notice, Spinner } from "@/components/core";
+import { InlineAction, Notice } from "@/components/core";
 import { ExportRecordButton } from "@/components/record/ExportRecordButton";
 import { useDealContext } from "@/hooks/deals/useDealContext";
-import { useDealEvents } from "@/hooks/deals/useDealSources";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
+import { DealLogView } from "../DealLogView";
 import { SectionCard } from "../detail/SectionCard";
 import { EventRow } from "./EventRow";
 import { Fingerprint } from "./Fingerprint";
@@ -27,7 +27,10 @@ function EventLog({ events }: { events: DealEvent[] }): ReactElement {
         <EventRow key={event.id} event={event} isLast={index === visibleEvents.length - 1} />
       ))}
       {events.length > visibleCount && (
-        <InlineAction label={t("deals.showMore", { size: events.length - visibleCount })} onPress={() => setVisibleCount(visibleCount + EVENTS_PER_PAGE)} />
+        <InlineAction
+          label={t("deals.showMore", { size: events.length - visibleCount })}
+          onPress={() => setVisibleCount(visibleCount + EVENTS_PER_PAGE)}
+        />
       )}
     </View>
   );
@@ -37,15 +40,13 @@ function EventLog({ events }: { events: DealEvent[] }): ReactElement {
 export function HistorySection(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { deal } = useDealContext();
-  const events = useDealEvents(deal.id);
+  const { deal, events } = useDealContext();
   const isIncomplete = events.data !== undefined && events.data.length < deal.eventCount;
   return (
     <SectionCard icon={Clock} title={t("deals.history.title")}>
       {isIncomplete && !isOnline && <Notice tone="neutral" message={t("deals.history.incomplete")} />}
-      <LoadableView state={events} skeleton={<Spinner />}>
-        {(data) => <EventLog events={data} />}
-      </LoadableView>
+      {isIncomplete && isOnline && events.error && <Notice tone="warning" message={t("common.stale")} />}
+      <DealLogView>{(data) => <EventLog events={data} />}</DealLogView>
       <Fingerprint deal={deal} events={events.data} />
       <ExportRecordButton deal={deal} />
     </SectionCard>

@@ -10,6 +10,10 @@ function renderDeal({ item }: { item: Deal }): ReactElement {
   return <DealRow deal={item} />;
 }
 
+function renderChatDeal({ item }: { item: Deal }): ReactElement {
+  return <DealRow hidesCounterpart deal={item} />;
+}
+
 interface DealListProps {
   filter: DealFilter;
   emptyState: ReactElement;
@@ -19,7 +23,14 @@ export function DealList({ filter, emptyState }: DealListProps): ReactElement {
   const deals = useDeals(filter);
   return (
     <LoadableView state={deals}>
-      {(rows) => <List data={rows} renderItem={renderDeal} onEndReached={deals.loadMore} ListEmptyComponent={emptyState} />}
+      {(rows) => (
+        <List
+          data={rows}
+          renderItem={filter.conversationId ? renderChatDeal : renderDeal}
+          onEndReached={deals.loadMore}
+          ListEmptyComponent={emptyState}
+        />
+      )}
     </LoadableView>
   );
 }

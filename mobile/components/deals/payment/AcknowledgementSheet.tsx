@@ -1,4 +1,4 @@
-import { formatAmountInput, tryParseAmount, type PaymentProof } from "@hatchport/domain";
+import { formatAmountInput, tryParseAmount, type RecordedProof } from "@hatchport/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -8,7 +8,6 @@ import { Notice } from "@/components/core";
 import { FormAmountField } from "@/components/money";
 import { createAcknowledgementFormSchema } from "@/hooks/deals/dealFormSchemas";
 import { useDealContext } from "@/hooks/deals/useDealContext";
-import { useProof } from "@/hooks/deals/useDealSources";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
@@ -17,15 +16,16 @@ import { ChoiceField } from "../forms/ChoiceField";
 import { DealFormSheet } from "../forms/DealFormSheet";
 import { ProofSummary } from "./ProofSummary";
 
-function AcknowledgementForm({ proof, ...props }: ActionSheetProps & { proof: PaymentProof }): ReactElement {
+function AcknowledgementForm({ proof, ...props }: ActionSheetProps & { proof: RecordedProof }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatMoney = useMoneyFormat();
   const { currency, dueMinor } = useDealContext().deal;
+  const { proofId, ...stated } = proof.event.payload;
   const form = useForm({
     defaultValues: {
       receivedMinor:
-        proof.currency === currency ? formatAmountInput(proof.amountMinor, currency, language) : "",
+        stated.currency === currency ? formatAmountInput(stated.amountMinor, currency, language) : "",
       coverage: "part" as const,
     },
     resolver: zodResolver(createAcknowledgementFormSchema(currency, language)),
@@ -41,7 +41,7 @@ function AcknowledgementForm({ proof, ...props }: ActionSheetProps & { proof: Pa
       form={form}
       consequence={t("deals.proof.checkAccount")}
       buildSubmission={({ receivedMinor }) => ({
-        command: { type: "acknowledgeProof", proofId: proof.id, receivedMinor, settlesDeal },
+        command: { type: "acknowledgeProof", proofId, receivedMinor, settlesDeal },
       })}
     >
       <ProofSummary proof={proof} />
@@ -77,6 +77,6 @@ function AcknowledgementForm({ proof, ...props }: ActionSheetProps & { proof: Pa
 
 /** The seller confirms what arrived for one proof, as a part payment or as settling the deal. */
 export function AcknowledgementSheet(props: ActionSheetProps): ReactElement | null {
-  const proof = useProof(props.deal.id, getTargetProofId(props));
+  const proof = useDealContext().proofsById.get(getTargetProofId(props));
   return proof ? <AcknowledgementForm {...props} proof={proof} /> : null;
 }

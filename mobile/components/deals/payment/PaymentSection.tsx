@@ -44,19 +44,35 @@ export function PaymentSection(): ReactElement | null {
     <SectionCard icon={Banknote} title={t("deals.payment")}>
       <DetailPanel>
         <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-          <AmountColumn testID="paid-amount" label={t("dealFields.paid")} amountMinor={paidMinor} color={paidMinor > 0 ? "success" : "ink"} />
-          {dueMinor > 0 && <AmountColumn testID="due-amount" label={t("dealFields.due")} amountMinor={dueMinor} />}
-          {refund && <AmountColumn testID="refund-amount" label={t(`refundStates.${refund.state}`)} amountMinor={refund.amountMinor} />}
+          <AmountColumn
+            testID="paid-amount"
+            label={t("dealFields.paid")}
+            amountMinor={paidMinor}
+            color={paidMinor > 0 ? "success" : "ink"}
+          />
+          {dueMinor > 0 && (
+            <AmountColumn testID="due-amount" label={t("dealFields.due")} amountMinor={dueMinor} />
+          )}
+          {refund && (
+            <AmountColumn
+              testID="refund-amount"
+              label={t(`refundStates.${refund.state}`)}
+              amountMinor={refund.amountMinor}
+            />
+          )}
         </View>
         {paidMinor > 0 && dueMinor > 0 && (
           <View className="h-1.5 overflow-hidden rounded-full bg-line-strong">
-            <View className="h-full bg-success" style={{ width: `${(100 * paidMinor) / deal.totalMinor}%` }} />
+            <View
+              className="h-full bg-success"
+              style={{ width: `${(100 * paidMinor) / deal.totalMinor}%` }}
+            />
           </View>
         )}
         {refund && <LabeledText label={t("dealFields.reference")} text={refund.reference} />}
       </DetailPanel>
       {deal.status === "agreed" && <InstructionsBlock field="paymentInstructions" />}
-      {deal.proofCount > 0 && <ProofList dealId={deal.id} />}
+      {deal.proofCount > 0 && <ProofList />}
     </SectionCard>
   );
 }

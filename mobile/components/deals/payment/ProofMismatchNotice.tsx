@@ -1,4 +1,4 @@
-import { getNextPaymentMinor, isProofMismatch, type ProofFields } from "@hatchport/domain";
+import { getExpectedPaymentMinor, isProofMismatch, type ProofFields } from "@hatchport/domain";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,7 +17,7 @@ export function ProofMismatchNotice({ proof, isDraft }: ProofMismatchNoticeProps
   const formatMoney = useMoneyFormat();
   const { deal } = useDealContext();
   if (deal.status !== "agreed" || !isProofMismatch(deal, proof)) return null;
-  const amount = formatMoney(getNextPaymentMinor(deal), deal.currency);
+  const amount = formatMoney(getExpectedPaymentMinor(deal, proof), deal.currency);
   const message = t(isDraft ? "deals.proof.draftMismatch" : "deals.proof.mismatch", { amount });
   return <Notice tone="warning" icon={TriangleAlert} message={message} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useProof } from "@/hooks/deals/useDealSources";
+import { useDealContext } from "@/hooks/deals/useDealContext";
 
 import { getTargetProofId, type ActionSheetProps } from "../forms/actionSheetProps";
 import { TextActionSheet } from "../forms/TextActionSheet";
@@ -8,6 +8,6 @@ import { ProofSummary } from "./ProofSummary";
 
 /** The seller answers "not received" to one proof. */
 export function ProofRejectionSheet(props: ActionSheetProps): ReactElement {
-  const proof = useProof(props.deal.id, getTargetProofId(props));
+  const proof = useDealContext().proofsById.get(getTargetProofId(props));
   return <TextActionSheet {...props}>{proof && <ProofSummary proof={proof} />}</TextActionSheet>;
 }

@@ -1,4 +1,4 @@
-import { getProofStatus, type PaymentProof } from "@hatchport/domain";
+import type { RecordedProof } from "@hatchport/domain";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,21 +13,22 @@ import { formatCalendarDate } from "@/utils/dateFormat";
 import { ProofMismatchNotice } from "./ProofMismatchNotice";
 
 /** A proof's file and what the buyer says about it, with any warning. */
-export function ProofSummary({ proof }: { proof: PaymentProof }): ReactElement {
+export function ProofSummary({ proof }: { proof: RecordedProof }): ReactElement {
   const { t } = useTranslation();
   const { id: userId, language } = useProfile();
   const formatMoney = useMoneyFormat();
+  const { payload, actorId } = proof.event;
   return (
     <View className="gap-2">
       <StoredFileRow
-        url={proof.fileUrl}
-        title={formatMoney(proof.amountMinor, proof.currency)}
-        hint={[formatCalendarDate(proof.paidOn, language), proof.reference].filter(Boolean).join("\n")}
+        url={payload.file.url}
+        title={formatMoney(payload.amountMinor, payload.currency)}
+        hint={[formatCalendarDate(payload.paidOn, language), payload.reference].filter(Boolean).join("\n")}
       />
-      {proof.isReused && proof.uploaderId !== userId && (
+      {payload.isReused && actorId !== userId && (
         <Notice tone="danger" icon={TriangleAlert} message={t("record.reusedFile")} />
       )}
-      {getProofStatus(proof) === "pending" && <ProofMismatchNotice proof={proof} />}
+      {!proof.answer && <ProofMismatchNotice proof={payload} />}
     </View>
   );
 }

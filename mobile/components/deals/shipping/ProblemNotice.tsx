@@ -8,6 +8,7 @@ import { MediaImage } from "@/components/media/MediaImage";
 import { PhotoViewer } from "@/components/media/PhotoViewer";
 import { useDealContext } from "@/hooks/deals/useDealContext";
 
+import { ActionButton } from "../actions/ActionButton";
 import { StatementNotice } from "../detail/StatementNotice";
 
 export function ProblemNotice({ problem }: { problem: DealProblem }): ReactElement {
@@ -40,6 +41,7 @@ export function ProblemNotice({ problem }: { problem: DealProblem }): ReactEleme
           ))}
         </View>
       )}
+      <ActionButton action="withdrawProblem" className="mt-2" />
       {viewedIndex !== undefined && (
         <PhotoViewer
           urls={urls}

@@ -25,7 +25,7 @@ export function ShipDateProposalNotice(): ReactElement | null {
       <ActionButton
         action="confirmShipDate"
         variant={status === "paid" && !cancelRequest ? "filled" : "outlined"}
-        className="mt-1"
+        className="mt-2"
       />
     </StatementNotice>
   );

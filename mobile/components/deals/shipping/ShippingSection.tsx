@@ -30,7 +30,13 @@ function ShipmentBlock({ shipment }: { shipment: Shipment }): ReactElement {
       {shipment.method === "carrier" && (
         <View className="-mb-2 flex-row items-center">
           {trackingUrl ? <ExternalLink label={t("deals.shipping.track")} url={trackingUrl} /> : null}
-          <IconButton icon={Copy} color="accent" label={`${t("common.copy")}: ${t("dealFields.tracking")}`} onPress={() => copyText(shipment.tracking)} className="ml-auto" />
+          <IconButton
+            icon={Copy}
+            color="accent"
+            label={`${t("common.copy")}: ${t("dealFields.tracking")}`}
+            onPress={() => copyText(shipment.tracking)}
+            className="ml-auto"
+          />
         </View>
       )}
     </View>
@@ -41,8 +47,10 @@ function ShipmentBlock({ shipment }: { shipment: Shipment }): ReactElement {
 export function ShippingSection(): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { status, shipment, shipDate, deliveryDetails } = useDealContext().deal;
-  const isAwaitingShipment = status === "agreed" || status === "paid";
+  const { deal } = useDealContext();
+  const { status, shipment, shipDate, deliveryDetails } = deal;
+  const isAwaitingShipment =
+    (status === "agreed" || status === "paid") && !deal.parties[deal.sellerId].isDeleted;
   if (!isAwaitingShipment && !shipment) return null;
   return (
     <SectionCard icon={Truck} title={t("deals.shipping.title")}>

@@ -5,7 +5,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, Notice } from "@/components/core";
+import { Chip, FieldFrame, Notice } from "@/components/core";
 import { ItemPickerSheet } from "@/components/inventory/ItemPickerSheet";
 import { createItemLine, EMPTY_LINE, inferDealRole } from "@/hooks/offers/offerFormValues";
 import type { OfferForm, OfferLineArray } from "@/hooks/offers/useOfferForm";
@@ -44,23 +44,28 @@ export function AddLineChips({ form, lines, otherUserId, isFirstOffer }: AddLine
 
   if (remainingCount <= 0) return <Notice message={t("errors.offerTooManyLines")} />;
   return (
-    <View className="flex-row flex-wrap gap-x-2">
-      {role !== "buyer" && (
-        <AddChip label={t("offers.add.ownItems")} onPress={() => setPickerOwnerId(userId)} />
-      )}
-      {role !== "seller" && (
-        <AddChip label={t("offers.add.theirItems")} onPress={() => setPickerOwnerId(otherUserId)} />
-      )}
-      <AddChip label={t("offers.add.freeText")} onPress={() => lines.append(EMPTY_LINE)} />
-      <AddChip label={t("offers.line.cost")} onPress={() => lines.append({ ...EMPTY_LINE, isCost: true })} />
-      {pickerOwnerId && (
-        <ItemPickerSheet
-          ownerId={pickerOwnerId}
-          maxCount={remainingCount}
-          onPick={addItems}
-          onClose={() => setPickerOwnerId(undefined)}
+    <FieldFrame label={t("offers.add.label")}>
+      <View className="flex-row flex-wrap gap-x-2">
+        {role !== "buyer" && (
+          <AddChip label={t("offers.add.ownItems")} onPress={() => setPickerOwnerId(userId)} />
+        )}
+        {role !== "seller" && (
+          <AddChip label={t("offers.add.theirItems")} onPress={() => setPickerOwnerId(otherUserId)} />
+        )}
+        <AddChip label={t("offers.add.freeText")} onPress={() => lines.append(EMPTY_LINE)} />
+        <AddChip
+          label={t("offers.line.cost")}
+          onPress={() => lines.append({ ...EMPTY_LINE, isCost: true })}
         />
-      )}
-    </View>
+        {pickerOwnerId && (
+          <ItemPickerSheet
+            ownerId={pickerOwnerId}
+            maxCount={remainingCount}
+            onPick={addItems}
+            onClose={() => setPickerOwnerId(undefined)}
+          />
+        )}
+      </View>
+    </FieldFrame>
   );
 }
