@@ -28,15 +28,14 @@ async function runLongSoak() {
     ]);
     console.log(`Seed ${seed}: verified ${messageCount} messages and ${deals.length} deals`);
     console.table({ ...Object.fromEntries(dealCounts), ...faults });
+  } catch (error) {
+    // Printed first, because the remaining load can throw once its clients are stopped.
+    console.error(error);
+    process.exitCode = 1;
   } finally {
     await stopAllClients();
     await stopBackend();
   }
 }
 
-runLongSoak()
-  .catch((error: unknown) => {
-    console.error(error);
-    process.exitCode = 1;
-  })
-  .finally(() => process.exit());
+void runLongSoak().then(() => process.exit());

@@ -53,7 +53,8 @@ export async function runSoak(options: SoakOptions) {
     const buyer = selectPartner(traders, sellerIndex, dealIndex);
     const soakDeal = await runDealLoad(selectElement(traders, sellerIndex), buyer, nextSeed++, faults);
     soakDeals.push(soakDeal);
-    await repeatTriggers(soakDeal.dealId, faults);
+    // A crashed function can leave a lock, on which a trigger fails and production retries it.
+    await retryUntilSuccess(() => repeatTriggers(soakDeal.dealId, faults));
   }
 
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
