@@ -1,4 +1,4 @@
-import { AppError } from "@hatchport/domain";
+import { AppError, getMinutesUntilExpiry, increaseRateWindow, type RateWindow } from "@hatchport/domain";
 import type { DocumentReference, DocumentSnapshot } from "firebase-admin/firestore";
 
 import { decodeSnapshot, encodeDocument, getDatabase } from "./firestore";
@@ -7,13 +7,6 @@ export interface RateLimit {
   name: string;
   maxPerHour: number;
 }
-
-interface RateWindow {
-  count: number;
-  expiresAt: number;
-}
-
-const WINDOW_MS = 60 * 60 * 1000;
 
 export function getRateWindowRef(userId: string, limit: RateLimit): DocumentReference {
   return getDatabase().doc(`users/${userId}/rateLimits/${limit.name}`);
@@ -26,16 +19,14 @@ export function addToRateWindow(
   cost = 1,
 ): Record<string, unknown> {
   const now = Date.now();
-  const stored = decodeSnapshot<RateWindow>(snapshot);
-  const { count, expiresAt } =
-    stored && stored.expiresAt > now ? stored : { count: 0, expiresAt: now + WINDOW_MS };
-  if (count + cost > limit.maxPerHour) {
-    const minutes = Math.ceil((expiresAt - now) / 60_000);
+  const rateWindow = increaseRateWindow(decodeSnapshot<RateWindow>(snapshot), now, cost);
+  if (rateWindow.count > limit.maxPerHour) {
+    const minutes = getMinutesUntilExpiry(rateWindow, now);
     throw new AppError("rateLimited", `${limit.name} is limited to ${limit.maxPerHour} per hour`, {
       minutes,
     });
   }
-  return encodeDocument({ count: count + cost, expiresAt });
+  return encodeDocument(rateWindow);
 }
 
 /** Adds `cost` to the user's hourly count, or throws `rateLimited` if that would exceed the limit. */

@@ -11,7 +11,9 @@ import { DEALS } from "./dealService";
 export const RECENT_DEAL_COUNT = 10;
 /** Lets the screens query SQLite first, and merges a burst of changes into one pass. */
 const PASS_DELAY_MS = 500;
-const DEALS_PER_PASS = 20;
+const DEALS_PER_PASS = 10;
+/** A download that waits longer, as for a slow translation, continues alongside the next. */
+const MAX_WAIT_PER_DEAL_MS = 3000;
 
 /** For each deal, the number of events that are stored together with their translations. */
 const STORED_LOGS: LocalCollection<DealLogLength> = { name: "dealLogs", getSortKey: (log) => log.eventCount };
@@ -37,7 +39,8 @@ export function syncDealLogs(session: Session): Unsubscribe {
   const { signal } = lifetime;
   /** The `eventCount` of each deal's latest download. A slow translation must not hold up a newer event. */
   const requestedCounts = new Map<string, number>();
-  let isPassScheduled = false;
+  let isPassDue = false;
+  let isRunning = false;
 
   async function downloadLog(log: DealLogLength): Promise<void> {
     requestedCounts.set(log.id, log.eventCount);
@@ -48,17 +51,26 @@ export function syncDealLogs(session: Session): Unsubscribe {
     void schedulePass();
   }
 
+  /** Takes one deal at a time, because a screen's statements queue behind those of each running download. */
+  async function runPass(): Promise<void> {
+    const logs = (await listOutdatedLogs(session)).filter(
+      ({ id, eventCount }) => requestedCounts.get(id) !== eventCount,
+    );
+    for (const log of logs.slice(0, DEALS_PER_PASS)) {
+      await Promise.race([downloadLog(log), waitForDelay(MAX_WAIT_PER_DEAL_MS)]);
+    }
+  }
+
   async function schedulePass(): Promise<void> {
-    if (isPassScheduled) return;
-    isPassScheduled = true;
-    await waitForDelay(PASS_DELAY_MS);
-    isPassScheduled = false;
-    await retryWithBackoff(async () => {
-      const logs = (await listOutdatedLogs(session)).filter(
-        ({ id, eventCount }) => requestedCounts.get(id) !== eventCount,
-      );
-      for (const log of logs.slice(0, DEALS_PER_PASS)) void downloadLog(log);
-    }, signal);
+    isPassDue = true;
+    if (isRunning) return;
+    isRunning = true;
+    while (isPassDue && !signal.aborted) {
+      await waitForDelay(PASS_DELAY_MS);
+      isPassDue = false;
+      await retryWithBackoff(runPass, signal);
+    }
+    isRunning = false;
   }
 
   void schedulePass();
