@@ -1,12 +1,12 @@
 import type { Session } from "../session";
-import { retryWithBackoff, waitForDelay } from "../sync/backoff";
+import { startBackgroundTask } from "../sync/backgroundTask";
 import type { Unsubscribe } from "../sync/listen";
 import { CONVERSATIONS } from "./conversationService";
 import { RecentMessages } from "./recentMessages";
 import { MESSAGE_COLLECTION_PREFIX } from "./storedMessages";
 
 export const PREFETCHED_CHAT_COUNT = 30;
-/** Lets a burst of messages finish, and an open chat store its own. */
+/** Lets an open chat store its own messages first. */
 const PREFETCH_DELAY_MS = 1000;
 
 interface ConversationVersion {
@@ -28,35 +28,19 @@ function listStaleConversations({ store }: Session): Promise<ConversationVersion
 
 /** Stores new messages as their conversation changes, so that a chat can be read offline without being opened first. */
 export function startMessagePrefetch(session: Session): Unsubscribe {
-  const lifetime = new AbortController();
   const fetchedVersions = new Map<string, number>();
-  let lastPass = Promise.resolve();
-  let isPassScheduled = false;
 
-  async function prefetchMessages(): Promise<void> {
+  async function runPass(signal: AbortSignal): Promise<void> {
     for (const { id, updatedAt } of await listStaleConversations(session)) {
-      if (lifetime.signal.aborted || fetchedVersions.get(id) === updatedAt) continue;
-      await new RecentMessages(session, id).fetchNewMessages(lifetime.signal);
+      if (signal.aborted || fetchedVersions.get(id) === updatedAt) continue;
+      await new RecentMessages(session, id).fetchNewMessages(signal);
       fetchedVersions.set(id, updatedAt);
     }
   }
 
-  function schedulePass(): void {
-    if (isPassScheduled) return;
-    isPassScheduled = true;
-    lastPass = lastPass.then(async () => {
-      await waitForDelay(PREFETCH_DELAY_MS);
-      isPassScheduled = false;
-      await retryWithBackoff(prefetchMessages, lifetime.signal);
-    });
-  }
-
-  schedulePass();
-  const unsubscribe = session.store.subscribe((collectionName) => {
-    if (collectionName === CONVERSATIONS.name) schedulePass();
+  return startBackgroundTask(session.store, {
+    collections: [CONVERSATIONS],
+    delayMs: PREFETCH_DELAY_MS,
+    runPass,
   });
-  return () => {
-    lifetime.abort();
-    unsubscribe();
-  };
 }

@@ -2,6 +2,7 @@ import { ACTIVE_DEAL_STATUSES } from "@hatchport/domain";
 
 import type { Session } from "../session";
 import type { LocalCollection } from "../storage/localStore";
+import { startBackgroundTask } from "../sync/backgroundTask";
 import { retryWithBackoff, waitForDelay } from "../sync/backoff";
 import type { Unsubscribe } from "../sync/listen";
 import { downloadDealLog, type DealLogLength } from "./dealLog";
@@ -9,7 +10,6 @@ import { DEALS } from "./dealService";
 
 /** The deals with the latest events are downloaded whatever their status. */
 export const RECENT_DEAL_COUNT = 10;
-/** Lets the screens query SQLite first, and merges a burst of changes into one pass. */
 const PASS_DELAY_MS = 500;
 const DEALS_PER_PASS = 10;
 /** A download that waits longer, as for a slow translation, continues alongside the next. */
@@ -35,50 +35,30 @@ export function listOutdatedLogs({ store }: Session): Promise<DealLogLength[]> {
 
 /** Downloads events and translations in the background, so that a deal is readable offline unopened. */
 export function syncDealLogs(session: Session): Unsubscribe {
-  const lifetime = new AbortController();
-  const { signal } = lifetime;
   /** The `eventCount` of each deal's latest download. A slow translation must not hold up a newer event. */
   const requestedCounts = new Map<string, number>();
-  let isPassDue = false;
-  let isRunning = false;
 
-  async function downloadLog(log: DealLogLength): Promise<void> {
+  async function downloadLog(log: DealLogLength, signal: AbortSignal): Promise<void> {
     requestedCounts.set(log.id, log.eventCount);
     await retryWithBackoff(async () => {
       await downloadDealLog(session, log, { signal });
       if (!signal.aborted) await session.store.putDocuments(STORED_LOGS, [log]);
     }, signal);
-    void schedulePass();
   }
 
   /** Takes one deal at a time, because a screen's statements queue behind those of each running download. */
-  async function runPass(): Promise<void> {
+  async function runPass(signal: AbortSignal): Promise<void> {
     const logs = (await listOutdatedLogs(session)).filter(
       ({ id, eventCount }) => requestedCounts.get(id) !== eventCount,
     );
     for (const log of logs.slice(0, DEALS_PER_PASS)) {
-      await Promise.race([downloadLog(log), waitForDelay(MAX_WAIT_PER_DEAL_MS)]);
+      await Promise.race([downloadLog(log, signal), waitForDelay(MAX_WAIT_PER_DEAL_MS)]);
     }
   }
 
-  async function schedulePass(): Promise<void> {
-    isPassDue = true;
-    if (isRunning) return;
-    isRunning = true;
-    while (isPassDue && !signal.aborted) {
-      await waitForDelay(PASS_DELAY_MS);
-      isPassDue = false;
-      await retryWithBackoff(runPass, signal);
-    }
-    isRunning = false;
-  }
-
-  void schedulePass();
-  const unsubscribe = session.store.subscribe((collectionName) => {
-    if (collectionName === DEALS.name) void schedulePass();
+  return startBackgroundTask(session.store, {
+    collections: [DEALS, STORED_LOGS],
+    delayMs: PASS_DELAY_MS,
+    runPass,
   });
-  return () => {
-    lifetime.abort();
-    unsubscribe();
-  };
 }

@@ -40,7 +40,10 @@ async function removeUnusedPhotos(session: Session, itemIds: string[], urls: str
 }
 
 /** Writes only the edited fields, so that a sale made while the editor was open is not overwritten. */
-export async function saveItem(session: Session, { itemId, values, photos, original }: ItemDraft): Promise<void> {
+export async function saveItem(
+  session: Session,
+  { itemId, values, photos, original }: ItemDraft,
+): Promise<void> {
   const { privateNote, ...formFields } = values;
   const fields = { ...formFields, photos: getItemPhotoUrls(session, photos) };
   await enqueueItemPhotos(session, itemId, photos);

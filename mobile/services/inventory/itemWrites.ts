@@ -21,7 +21,11 @@ export function sendInventoryCommand<Result>(session: Session, command: Inventor
   return callFunction(session, "runInventoryCommand", command);
 }
 
-function addToBatch(session: Session, batch: WriteBatch, { itemId, isNew, fields, privateNote }: ItemWrite): void {
+function addToBatch(
+  session: Session,
+  batch: WriteBatch,
+  { itemId, isNew, fields, privateNote }: ItemWrite,
+): void {
   const itemRef = doc(getInventoryRef(session), itemId);
   const updatedAt = serverTimestamp();
   const { quantity, ...otherFields } = fields;
@@ -34,7 +38,8 @@ function addToBatch(session: Session, batch: WriteBatch, { itemId, isNew, fields
     const changes = Object.entries(otherFields).map(([name, value]) => [name, value ?? deleteField()]);
     batch.update(itemRef, { ...Object.fromEntries(changes), updatedAt });
   }
-  if (privateNote !== undefined) batch.set(doc(getItemNotesRef(session), itemId), { text: privateNote, updatedAt });
+  if (privateNote !== undefined)
+    batch.set(doc(getItemNotesRef(session), itemId), { text: privateNote, updatedAt });
 }
 
 /** Returns the quantities that can change a status or an open offer, which the server therefore writes. */
