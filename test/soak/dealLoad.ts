@@ -31,6 +31,7 @@ const REPEAT_INTERVAL = 4;
 const EXPECTED_REFUSALS = [
   "dealChanged",
   "insufficientStock",
+  "itemUnavailable",
   "nothingChanged",
   "offerUnavailable",
   "paperHasFile",

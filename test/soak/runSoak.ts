@@ -72,6 +72,8 @@ export async function runSoak(options: SoakOptions) {
       await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
       await verifyHistories(trader);
     }
+    for (const soakDeal of soakDeals.slice(-dealsPerRound))
+      await retryUntilSuccess(() => verifyDeal(soakDeal), VERIFICATION_OPTIONS);
     options.onRoundEnd?.(roundIndex + 1);
   }
 
