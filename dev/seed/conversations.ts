@@ -9,6 +9,7 @@ import {
 import { getConversationRef, getMessageRef, getUserRef } from "@hatchport/functions/chat/references";
 import { encodeDocument, getDatabase } from "@hatchport/functions/common/firestore";
 
+import { buildMessage } from "./buildMessage";
 import { CONVERSATION_SCRIPTS, type ConversationScript, type SeedTraderId } from "./conversationScripts";
 import { SEED_TRADERS } from "./traders";
 
@@ -18,20 +19,13 @@ function buildMessages(conversationId: string, { lines }: ConversationScript, no
   return lines.map(([senderId, hoursAgo, body, translation], index) => {
     const id = `seed-${conversationId.replace("_", "-")}-${index}`;
     const recipient = SEED_TRADERS[getOtherMemberId(conversationId, senderId) as SeedTraderId];
-    return {
+    return buildMessage(conversationId, senderId, {
       id,
-      clientId: id,
-      conversationId,
-      senderId,
-      kind: "text",
       body,
       sourceLang: SEED_TRADERS[senderId].language,
       translations: { [recipient.language]: translation },
       sentAt: now - Math.round(hoursAgo * HOUR_MS),
-      status: "sent",
-      isCounted: true,
-      isProcessed: true,
-    };
+    });
   });
 }
 

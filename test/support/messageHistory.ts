@@ -1,32 +1,8 @@
-import type { Message } from "@hatchport/domain";
+import { buildMessage } from "@hatchport/dev/seed/buildMessage";
 import { getMessageRef } from "@hatchport/functions/chat/references";
 import { encodeDocument, getDatabase } from "@hatchport/functions/common/firestore";
 
 const BATCH_SIZE = 500;
-
-/** Builds an English text message that the server has already processed. */
-export function buildMessage(
-  conversationId: string,
-  senderId: string,
-  overrides: Partial<Message> = {},
-): Message {
-  const id = overrides.id ?? "message";
-  return {
-    id,
-    clientId: id,
-    conversationId,
-    senderId,
-    kind: "text",
-    body: "Is she eating?",
-    sourceLang: "en",
-    translations: {},
-    sentAt: Date.now(),
-    status: "sent",
-    isCounted: true,
-    isProcessed: true,
-    ...overrides,
-  };
-}
 
 /** Stores "Message 1" to "Message <count>", one minute apart and ending an hour ago. */
 export async function writeMessageHistory(conversationId: string, senderId: string, count: number) {

@@ -1,3 +1,4 @@
+import { buildMessage } from "@hatchport/dev/seed/buildMessage";
 import { getMessageRef } from "@hatchport/functions/chat/references";
 import { encodeDocument } from "@hatchport/functions/common/firestore";
 import { expect, test } from "vitest";
@@ -8,7 +9,7 @@ import { StoredMessages } from "@/services/chat/storedMessages";
 
 import { createChat, enqueueText } from "../../support/chats";
 import { listBodies, startFeed } from "../../support/messageFeeds";
-import { buildMessage, writeMessageHistory } from "../../support/messageHistory";
+import { writeMessageHistory } from "../../support/messageHistory";
 
 /** Returns a chat whose history the recipient has opened and closed. */
 async function createStoredChat(messageCount) {

@@ -1,3 +1,4 @@
+import { buildMessage } from "@hatchport/dev/seed/buildMessage";
 import { createDevServerPorts } from "@hatchport/dev/functions/ports";
 import { openConversation } from "@hatchport/functions/chat/openConversation";
 import { processMessage } from "@hatchport/functions/chat/processMessage";
@@ -7,7 +8,6 @@ import { expect, test, vi } from "vitest";
 
 import { createAccount } from "../../support/accounts";
 import { readServerConversation } from "../../support/chats";
-import { buildMessage } from "../../support/messageHistory";
 
 async function setUpTrigger(recipientOverrides = {}) {
   const sender = await createAccount();

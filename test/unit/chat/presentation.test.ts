@@ -1,11 +1,10 @@
+import { buildMessage } from "@hatchport/dev/seed/buildMessage";
 import { toMessagePreview } from "@hatchport/domain";
 import { describe, expect, test } from "vitest";
 
 import { buildChatRows } from "@/utils/chatRows";
 import { reuseEqualRows } from "@/utils/reuseEqualRows";
 import { splitLinks } from "@/utils/splitLinks";
-
-import { buildMessage } from "../../support/messageHistory";
 
 function createMessage(id, localTime) {
   return buildMessage("a_b", "a", { id, sentAt: new Date(localTime).getTime() });
