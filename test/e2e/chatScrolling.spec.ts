@@ -49,6 +49,19 @@ test("after scrolling up to the first message, a button returns to the last", as
   await expect(button).toBeHidden();
 });
 
+test("a chat stays at its end when the screen shrinks, as it does for the keyboard", async ({
+  createTrader,
+}) => {
+  const reader = await createTrader();
+  const { page } = reader;
+  await page.goto((await createHistory(reader, 20)).chatPath);
+  await expect(page.getByText("Message 20")).toBeInViewport();
+
+  await page.setViewportSize({ width: 360, height: 420 });
+
+  await expect(page.getByText("Message 20")).toBeInViewport({ ratio: 1 });
+});
+
 test("a chat stays at its end while offer cards load and grow", async ({ createTrader }) => {
   const seller = await createTrader();
   const { sender, chatPath } = await createHistory(seller, 20);

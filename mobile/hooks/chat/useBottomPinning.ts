@@ -3,12 +3,12 @@ import type { ScrollViewProps } from "react-native";
 
 const BOTTOM_TOLERANCE = 8;
 
-interface BottomPinning extends Pick<ScrollViewProps, "onScroll" | "onContentSizeChange"> {
+interface BottomPinning extends Pick<ScrollViewProps, "onScroll" | "onContentSizeChange" | "onLayout"> {
   /** True while the user has scrolled up by more than the list's height. */
   isFarFromEnd: boolean;
 }
 
-/** Returns the handlers that keep a list at its end when a row grows, until the user scrolls up. */
+/** Returns the handlers that keep a list at its end when it or a row is resized, until the user scrolls up. */
 export function useBottomPinning(scrollToEnd: () => void, isEnabled: boolean): BottomPinning {
   const position = useRef({ isPinned: true, offset: 0, contentHeight: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
@@ -27,6 +27,9 @@ export function useBottomPinning(scrollToEnd: () => void, isEnabled: boolean): B
     },
     onContentSizeChange(_width, height) {
       position.current.contentHeight = height;
+      if (position.current.isPinned) scrollToEnd();
+    },
+    onLayout() {
       if (position.current.isPinned) scrollToEnd();
     },
   };
