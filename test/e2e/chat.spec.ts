@@ -1,9 +1,11 @@
 import { expect, openChat, test } from "./fixtures";
 
 import { FAILURE_TRIGGER } from "@hatchport/dev/translation";
+import { increaseRateWindow, MAX_MESSAGES_PER_HOUR } from "@hatchport/domain";
 import { updateConversationSummary } from "@hatchport/functions/chat/conversationSummary";
 import { openConversation } from "@hatchport/functions/chat/openConversation";
-import { getBlockRef, getUserRef } from "@hatchport/functions/chat/references";
+import { getBlockRef, getConversationRef, getUserRef } from "@hatchport/functions/chat/references";
+import { encodeDocument } from "@hatchport/functions/common/firestore";
 
 import { createAccount } from "../support/accounts";
 import { writeMessageHistory } from "../support/messageHistory";
@@ -182,6 +184,19 @@ test("a blocked trader's message fails, and a retry delivers it after unblocking
   await sender.page.getByRole("button", { name: "Retry" }).click();
 
   await expect(blocker.page.getByTestId("message-text")).toHaveText("Hello");
+});
+
+test("a message past the hourly limit stays on the device with the cause", async ({ createTrader }) => {
+  const sender = await createTrader();
+  const conversationId = await openChat(sender, await createAccount());
+  const rateWindows = { [sender.id]: increaseRateWindow(undefined, Date.now(), MAX_MESSAGES_PER_HOUR) };
+  await getConversationRef(conversationId).update(encodeDocument({ rateWindows, updatedAt: Date.now() }));
+
+  await sendText(sender.page, "Hello");
+
+  await expect(sender.page.getByTestId("message")).toContainText(
+    /Hello.*hourly limit\. Try again in \d+ min/,
+  );
 });
 
 test("the chat list marks a chat with a message that was not sent", async ({ createTrader }) => {

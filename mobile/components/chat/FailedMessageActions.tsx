@@ -13,7 +13,7 @@ export function FailedMessageActions({ message }: { message: Message }): ReactEl
   const minutes = useRateLimitMinutes(message.conversationId);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4 py-2">
-      <Text variant="caption" color="danger">
+      <Text variant="caption" color="danger" className="text-right">
         {minutes > 0 ? t("errors.rateLimited", { minutes }) : t("chat.status.failed")}
       </Text>
       <InlineAction label={t("common.retry")} onPress={() => retry.mutate(message)} />

@@ -4,6 +4,7 @@ import { verifyEventChain, type Deal, type DealCommandBody } from "@hatchport/do
 import { beforeAll, expect, test } from "vitest";
 
 import { sendDealCommand } from "@/services/deals/dealCommands";
+import { sendInventoryCommand } from "@/services/inventory/itemWrites";
 
 import { createClient, type Client } from "../../support/clients";
 import {
@@ -142,4 +143,27 @@ test("each command of a trade, sent twice at once, succeeds twice and acts once"
   expect(deal).toMatchObject({ status: "completed", eventCount: 6, paidMinor: 46_000, proofCount: 1 });
   expect(verifyEventChain(deal, await readDealEvents(dealId))).toBe(true);
   expect(await readItem(item.id)).toMatchObject({ quantity: 3, reservedQuantity: 0 });
+});
+
+test("an offer that races with its item's deletion never stays acceptable without the item", async () => {
+  const item = await createItem(seller.userId, { quantity: 2 });
+  const dealId = randomUUID();
+  const parties = { sellerId: seller.userId, buyerId: buyer.userId };
+  const terms = buildTerms({ lines: [buildLine({ itemId: item.id })] });
+
+  const [refusal] = await Promise.all([
+    sendDealCommand(buyer, { type: "createDeal", clientId: dealId, ...parties, currency: "EUR", terms }).then(
+      () => null,
+      (error) => error.code,
+    ),
+    sendInventoryCommand(seller, { type: "deleteItems", itemIds: [item.id] }),
+  ]);
+
+  const { isDeleted = false } = await readItem(item.id);
+  const offer = refusal ?? (await readDeal(dealId)).unavailableItemIds;
+  expect([
+    { isDeleted: false, offer: [] },
+    { isDeleted: true, offer: [item.id] },
+    { isDeleted: true, offer: "itemUnavailable" },
+  ]).toContainEqual({ isDeleted, offer });
 });
