@@ -9,7 +9,7 @@ import { recordSeenPosition } from "@/services/chat/readMarkerService";
 
 import { startClient } from "../support/clients";
 import { selectElement } from "../support/randomDealCommands";
-import { retryUntilSuccess } from "./retryUntilSuccess";
+import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import type { FaultCounts, SoakTrader } from "./traders";
 
 /** Above zero, so that a fault usually interrupts messages that are still being sent. */

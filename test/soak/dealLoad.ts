@@ -22,7 +22,7 @@ import {
   selectElement,
   selectWeightedAction,
 } from "../support/randomDealCommands";
-import { retryUntilSuccess } from "./retryUntilSuccess";
+import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import type { FaultCounts, SoakTrader } from "./traders";
 
 const COMMANDS_PER_DEAL = 14;

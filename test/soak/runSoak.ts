@@ -1,7 +1,7 @@
 import { selectElement } from "../support/randomDealCommands";
 import { readChatOffline, runChatLoad } from "./chatLoad";
 import { runDealLoad, type SoakDeal } from "./dealLoad";
-import { retryUntilSuccess } from "./retryUntilSuccess";
+import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import { crashFunctions, redeliverCrashedTriggers, repeatTriggers } from "./serverFaults";
 import { createTraders, selectPartner, type FaultCounts, type SoakTrader } from "./traders";
 import { verifyChats, verifyDeal, verifyHistories, verifyHoldings } from "./verification";

@@ -10,7 +10,7 @@ import { processDealEvent } from "@hatchport/functions/deals";
 
 import { readDeal, readDealEvents } from "../support/deals";
 import { CRASH_LOG_LINE, sendCrashSignal } from "./crashSignal";
-import { retryUntilSuccess } from "./retryUntilSuccess";
+import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import type { FaultCounts } from "./traders";
 
 const REPEATED_MESSAGE_COUNT = 5;

@@ -19,7 +19,7 @@ import { assertEventLog, assertSingleOpenOffer, assertStock, assertTotals } from
 import { readDeal, readDealEvents, readOffers, readProofs } from "../support/deals";
 import { readItem } from "../support/items";
 import type { SoakDeal } from "./dealLoad";
-import { retryUntilSuccess } from "./retryUntilSuccess";
+import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import type { SoakTrader } from "./traders";
 
 async function readMessages(conversationId: string) {

@@ -1,5 +1,6 @@
 import "./environment";
 
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 
 import { decodeDocument, type Stream, type StreamDetails, type StreamHistoryEntry } from "@hatchport/domain";
@@ -9,6 +10,7 @@ import { Timestamp } from "firebase-admin/firestore";
 import { sendStreamCommand } from "@/services/live/streamService";
 
 import type { Client } from "./clients";
+import { retryUntilSuccess } from "./retryUntilSuccess";
 
 const ONE_HOUR_MS = 3_600_000;
 
@@ -23,13 +25,7 @@ export async function startStream(host: Client, details: Partial<StreamDetails> 
 
 /** Waits for the one write to a new stream that the server makes in the background. */
 export function waitForTitleTranslation(streamId: string) {
-  return new Promise<void>((resolve, reject) => {
-    const unsubscribe = getStreamRef(streamId).onSnapshot((snapshot) => {
-      if (!snapshot.get("titleTranslation")) return;
-      unsubscribe();
-      resolve();
-    }, reject);
-  });
+  return retryUntilSuccess(async () => assert.ok((await readStream(streamId)).titleTranslation));
 }
 
 /** Stores a presence dated `at`. The default outlasts any test, so it needs no heartbeat. */
