@@ -60,9 +60,10 @@ export async function runChatLoad(
 ) {
   const isOnline = () => trader.client.connectivity.getState().isOnline;
   const waitForOutbox = (maxLength: number) =>
-    retryUntilSuccess(() =>
-      assert.ok(trader.client.outbox.state.getState().messages.length <= maxLength, "The outbox is stuck"),
-    );
+    retryUntilSuccess(() => {
+      const statuses = trader.client.outbox.state.getState().messages.map(({ status }) => status);
+      assert.ok(statuses.length <= maxLength, `The outbox is stuck with statuses=${statuses}`);
+    });
   // One chat is open, and the others are prefetched.
   const openChat = () => new MessageFeed(trader.client, selectElement(trader.conversationIds, seed)).start();
   let closeChat = openChat();

@@ -2,11 +2,16 @@ import "../support/environment";
 
 import { DEAL_STATUSES } from "@hatchport/domain";
 
-import { stopAllClients } from "../support/clients";
 import startSoakBackend from "./backend";
 import { runSoak } from "./runSoak";
 
-const LONG_SOAK = { traderCount: 50, roundCount: 25, messagesPerTraderAndRound: 8, dealsPerRound: 20 };
+const LONG_SOAK = {
+  traderCount: 50,
+  roundCount: 25,
+  sendersPerRound: 10,
+  messagesPerSenderAndRound: 40,
+  dealsPerRound: 20,
+};
 
 /** Runs 10,000 messages and 500 deals. The optional command-line argument is the seed. */
 async function runLongSoak() {
@@ -29,11 +34,9 @@ async function runLongSoak() {
     console.log(`Seed ${seed}: verified ${messageCount} messages and ${deals.length} deals`);
     console.table({ ...Object.fromEntries(dealCounts), ...faults });
   } catch (error) {
-    // Printed first, because the remaining load can throw once its clients are stopped.
     console.error(error);
     process.exitCode = 1;
   } finally {
-    await stopAllClients();
     await stopBackend();
   }
 }

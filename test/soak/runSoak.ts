@@ -3,7 +3,7 @@ import { readChatOffline, runChatLoad } from "./chatLoad";
 import { runDealLoad, type SoakDeal } from "./dealLoad";
 import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import { crashFunctions, redeliverCrashedTriggers, repeatTriggers } from "./serverFaults";
-import { createTraders, selectPartner, type FaultCounts, type SoakTrader } from "./traders";
+import { createTraders, listPartners, setTradersOnline, type FaultCounts, type SoakTrader } from "./traders";
 import { verifyChats, verifyDeal, verifyHistories, verifyHoldings } from "./verification";
 
 /** Two deals of a round share a seller, so that they compete for the same stock at the same time. */
@@ -14,15 +14,24 @@ export interface SoakOptions {
   /** Decides the messages, commands and client faults. Their interleaving is left to the machine. */
   seed: number;
   traderCount: number;
-  /** In each round every trader chats while the deals run and the functions crash once. */
+  /** In each round the next senders chat and sell, and the functions crash once. */
   roundCount: number;
-  messagesPerTraderAndRound: number;
+  /** Only they and their partners are online, because the emulator runs every listener's query on each write. */
+  sendersPerRound: number;
+  messagesPerSenderAndRound: number;
   dealsPerRound: number;
   onRoundEnd?(roundNumber: number): void;
 }
 
 /** Triggers and listeners finish after the load, so a check is repeated until it holds or times out. */
 const VERIFICATION_OPTIONS = { timeoutMs: 180_000, intervalMs: 1000 };
+
+async function verifyAllChats(traders: SoakTrader[]) {
+  for (const trader of traders) {
+    await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
+    await verifyHistories(trader);
+  }
+}
 
 async function verifyAllDeals(traders: SoakTrader[], soakDeals: SoakDeal[]) {
   const deals = [];
@@ -33,9 +42,8 @@ async function verifyAllDeals(traders: SoakTrader[], soakDeals: SoakDeal[]) {
 
 /** Runs the load with its faults, and throws unless every message, count, total and stock figure is right. */
 export async function runSoak(options: SoakOptions) {
-  const { traderCount, roundCount, messagesPerTraderAndRound, dealsPerRound } = options;
+  const { traderCount, roundCount, sendersPerRound, messagesPerSenderAndRound, dealsPerRound } = options;
   const traders = await createTraders(traderCount);
-  const conversationIds = [...new Set(traders.flatMap((trader) => trader.conversationIds))];
   const faults: FaultCounts = {
     droppedConnections: 0,
     clientRestarts: 0,
@@ -50,33 +58,49 @@ export async function runSoak(options: SoakOptions) {
 
   async function runDeal(dealIndex: number) {
     const sellerIndex = Math.floor(dealIndex / DEALS_PER_SELLER);
-    const buyer = selectPartner(traders, sellerIndex, dealIndex);
+    const buyer = selectElement(listPartners(traders, sellerIndex), dealIndex);
     const soakDeal = await runDealLoad(selectElement(traders, sellerIndex), buyer, nextSeed++, faults);
     soakDeals.push(soakDeal);
     // A crashed function can leave a lock, on which a trigger fails and production retries it.
     await retryUntilSuccess(() => repeatTriggers(soakDeal.dealId, faults));
   }
 
-  for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+  async function runRound(roundIndex: number) {
+    const senderIndexes = Array.from(
+      { length: sendersPerRound },
+      (_, index) => roundIndex * sendersPerRound + index,
+    );
+    const senders = senderIndexes.map((index) => selectElement(traders, index));
+    const onlineTraders = [
+      ...new Set([...senders, ...senderIndexes.flatMap((index) => listPartners(traders, index))]),
+    ];
+    await setTradersOnline(onlineTraders, true);
+    await verifyAllChats(onlineTraders);
+    await Promise.all(senders.map((trader) => readChatOffline(trader, roundIndex)));
+
     const roundStart = new Date();
-    await Promise.all(traders.map((trader) => readChatOffline(trader, roundIndex)));
     await Promise.all([
-      ...traders.map((trader) => runChatLoad(trader, messagesPerTraderAndRound, nextSeed++, faults)),
-      ...Array.from({ length: dealsPerRound }, (_value, index) =>
-        runDeal(roundIndex * dealsPerRound + index),
-      ),
-      crashFunctions((traderCount * messagesPerTraderAndRound) / 2, faults),
+      ...senders.map((trader) => runChatLoad(trader, messagesPerSenderAndRound, nextSeed++, faults)),
+      ...Array.from({ length: dealsPerRound }, (_, index) => runDeal(roundIndex * dealsPerRound + index)),
+      crashFunctions((sendersPerRound * messagesPerSenderAndRound) / 2, faults),
     ]);
+    const conversationIds = [...new Set(senders.flatMap((trader) => trader.conversationIds))];
     await redeliverCrashedTriggers(conversationIds, roundStart, faults);
-    for (const trader of traders) {
-      await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
-      await verifyHistories(trader);
-    }
+
+    await verifyAllChats(onlineTraders);
     for (const soakDeal of soakDeals.slice(-dealsPerRound))
       await retryUntilSuccess(() => verifyDeal(soakDeal), VERIFICATION_OPTIONS);
+    await setTradersOnline(onlineTraders, false);
+  }
+
+  await setTradersOnline(traders, false);
+  for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+    await runRound(roundIndex);
     options.onRoundEnd?.(roundIndex + 1);
   }
 
+  await setTradersOnline(traders, true);
+  await verifyAllChats(traders);
   const deals = await retryUntilSuccess(() => verifyAllDeals(traders, soakDeals), VERIFICATION_OPTIONS);
   const messageCount = traders.flatMap(({ sentBodies }) => [...sentBodies.values()].flat()).length;
   return { messageCount, deals, faults };

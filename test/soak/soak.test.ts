@@ -6,7 +6,8 @@ const SHORT_SOAK = {
   seed: 1,
   traderCount: 5,
   roundCount: 2,
-  messagesPerTraderAndRound: 15,
+  sendersPerRound: 5,
+  messagesPerSenderAndRound: 15,
   dealsPerRound: 3,
 };
 

@@ -49,8 +49,7 @@ export async function createTraders(traderCount: number) {
     Array.from({ length: traderCount }, (_value, index) => createTrader(index)),
   );
   for (const [index, trader] of traders.entries()) {
-    for (const offset of PARTNER_OFFSETS) {
-      const partner = selectElement(traders, index + offset);
+    for (const partner of listPartners(traders, index)) {
       const conversationId = await openConversation(trader.client, partner.userId);
       for (const member of [trader, partner]) {
         member.conversationIds.push(conversationId);
@@ -61,6 +60,11 @@ export async function createTraders(traderCount: number) {
   return traders;
 }
 
-export function selectPartner(traders: SoakTrader[], traderIndex: number, partnerIndex: number) {
-  return selectElement(traders, traderIndex + selectElement(PARTNER_OFFSETS, partnerIndex));
+/** Returns the traders to whom the one at `traderIndex` sells. */
+export function listPartners(traders: SoakTrader[], traderIndex: number) {
+  return PARTNER_OFFSETS.map((offset) => selectElement(traders, traderIndex + offset));
+}
+
+export async function setTradersOnline(traders: SoakTrader[], isOnline: boolean) {
+  await Promise.all(traders.map(({ client }) => client.setOnline(isOnline)));
 }
