@@ -26,6 +26,8 @@ const MAX_LISTENER_SIZE = 50;
 const BACKFILL_DELAY_MS = 750;
 /** The longest that a write is assumed to commit after its server timestamp was taken. */
 const COMMIT_LAG_MS = 60_000;
+/** How many stored documents a new listener may read again in order to cover `COMMIT_LAG_MS`. */
+const MAX_OVERLAP_SIZE = 10;
 
 export interface MirroredDocument {
   id: string;
@@ -49,6 +51,12 @@ interface MirrorProgress {
   syncedUntil: number;
   /** The oldest stored document, while the phase is `partial`. */
   backfillCursor?: MirroredDocument;
+}
+
+/** The `updatedAt` values above `after`, up to and including `until`. */
+interface TimeRange {
+  after: number;
+  until: number;
 }
 
 function isCommitted(snapshot: QueryDocumentSnapshot): boolean {
@@ -79,20 +87,36 @@ export class Mirror<Document extends MirroredDocument> {
   private async synchronize(): Promise<void> {
     await this.runWithRetry(() => this.restoreProgress());
     if (this.progress.phase === "empty") await this.runWithRetry(() => this.loadOlderPage(FIRST_PAGE_SIZE));
-    if (this.lifetime.signal.aborted) return;
-
-    const { syncedUntil } = this.progress;
-    await this.listenToChanges(syncedUntil);
+    const uncoveredRange = await this.startListener();
     await waitForDelay(BACKFILL_DELAY_MS);
     while (this.progress.phase === "partial" && !this.lifetime.signal.aborted) {
       await this.runWithRetry(() => this.loadOlderPage(BACKFILL_PAGE_SIZE));
     }
-    if (syncedUntil > 0) await this.runWithRetry(() => this.loadLateCommits(syncedUntil));
+    await this.runWithRetry(() => this.loadLateCommits(uncoveredRange));
+  }
+
+  /**
+   * A write can commit after one with a later timestamp, so the listener starts up to `COMMIT_LAG_MS` before
+   * `syncedUntil`. Returns the part of that time that holds too many documents to be covered.
+   */
+  private async startListener(): Promise<TimeRange> {
+    const after = Math.max(0, this.progress.syncedUntil - COMMIT_LAG_MS);
+    const range = { after, until: after };
+    await this.runWithRetry(async () => {
+      const [row] = await this.session.store.executeSql<MirroredDocument | undefined>(
+        `SELECT id, data->>'updatedAt' AS updatedAt FROM documents WHERE collection = ?
+         ORDER BY data->>'updatedAt' DESC LIMIT 1 OFFSET ?`,
+        [this.collection.name, MAX_OVERLAP_SIZE],
+      );
+      range.until = Math.max(after, Math.min(row?.updatedAt ?? 0, this.progress.syncedUntil));
+    });
+    if (!this.lifetime.signal.aborted) await this.listenToChanges(range.until);
+    return range;
   }
 
   /** Resolves once the first snapshot is stored. Snapshots are stored strictly in order. */
-  private listenToChanges(syncedUntil: number): Promise<void> {
-    const changes = this.buildQuery(where("updatedAt", ">", Timestamp.fromMillis(syncedUntil)));
+  private listenToChanges(after: number): Promise<void> {
+    const changes = this.buildQuery(where("updatedAt", ">", Timestamp.fromMillis(after)));
     let lastWrite = Promise.resolve();
     return new Promise((resolve) => {
       this.stopListening = listenToSnapshots(changes, {
@@ -109,12 +133,10 @@ export class Mirror<Document extends MirroredDocument> {
     });
   }
 
-  /** A listener holds every document changed since it began, so a large one is replaced by an empty one. */
+  /** A listener holds every document changed since it began, so a large one is replaced by a small one. */
   private async renewListener(): Promise<void> {
-    if (this.lifetime.signal.aborted) return;
-    const { syncedUntil } = this.progress;
-    await this.listenToChanges(syncedUntil);
-    await this.runWithRetry(() => this.loadLateCommits(syncedUntil));
+    const uncoveredRange = await this.startListener();
+    await this.runWithRetry(() => this.loadLateCommits(uncoveredRange));
   }
 
   private async storeChanges(snapshot: QuerySnapshot): Promise<void> {
@@ -135,20 +157,17 @@ export class Mirror<Document extends MirroredDocument> {
     return this.saveProgress({ phase: "partial", syncedUntil, backfillCursor: { id, updatedAt } });
   }
 
-  /**
-   * A write can commit after one with a later timestamp. If the previous listener ended between the two, the
-   * next never sees it, so this compares counts just below `syncedUntil` and reloads on a mismatch.
-   */
-  private async loadLateCommits(syncedUntil: number): Promise<void> {
-    const since = syncedUntil - COMMIT_LAG_MS;
+  /** Compares the stored and the server's count of a range, and reloads it on a mismatch. */
+  private async loadLateCommits({ after, until }: TimeRange): Promise<void> {
+    if (after === until) return;
     const recent = this.buildQuery(
-      where("updatedAt", ">=", Timestamp.fromMillis(since)),
-      where("updatedAt", "<=", Timestamp.fromMillis(syncedUntil)),
+      where("updatedAt", ">", Timestamp.fromMillis(after)),
+      where("updatedAt", "<=", Timestamp.fromMillis(until)),
     );
     const serverCount = (await getCountFromServer(recent)).data().count;
     const [{ localCount }] = await this.session.store.executeSql<{ localCount: number }>(
       "SELECT count(*) AS localCount FROM documents WHERE collection = ? AND data->>'updatedAt' BETWEEN ? AND ?",
-      [this.collection.name, since, syncedUntil],
+      [this.collection.name, after + 1, until],
     );
     if (serverCount !== localCount) await this.storeSnapshot(await getDocsFromServer(recent));
   }
