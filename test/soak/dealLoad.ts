@@ -23,7 +23,7 @@ import {
   selectWeightedAction,
 } from "../support/randomDealCommands";
 import { retryUntilSuccess } from "../support/retryUntilSuccess";
-import type { FaultCounts, SoakTrader } from "./traders";
+import { waitForDevice, type FaultCounts, type SoakTrader } from "./traders";
 
 const COMMANDS_PER_DEAL = 14;
 const REPEAT_INTERVAL = 4;
@@ -60,12 +60,16 @@ function sendUntilAnswered(
 }
 
 /** Returns the deal as the trader's device stores it, once that is at least as new as `updatedAt`. */
-function readStoredDeal(trader: SoakTrader, dealId: string, updatedAt: number) {
-  return retryUntilSuccess(async () => {
-    const deal = await trader.client.store.getDocument(DEALS, dealId);
-    assert.ok(deal && deal.updatedAt >= updatedAt, `dealId=${dealId} is stale on userId=${trader.userId}`);
-    return deal;
-  });
+function readStoredDeal(trader: SoakTrader, dealId: string, updatedAt: number, faults: FaultCounts) {
+  return waitForDevice(
+    trader,
+    async () => {
+      const deal = await trader.client.store.getDocument(DEALS, dealId);
+      assert.ok(deal && deal.updatedAt >= updatedAt, `dealId=${dealId} is stale on userId=${trader.userId}`);
+      return deal;
+    },
+    faults,
+  );
 }
 
 /** Opens a deal and alternates between its next main step and a random available command. */
@@ -106,7 +110,7 @@ export async function runDealLoad(
     const waitingParty = [seller, buyer].find(({ userId }) => isWaitingOn(serverDeal, userId));
     const isMainStep = waitingParty !== undefined && index % 2 === 0;
     const actor = isMainStep ? waitingParty : selectElement([seller, buyer], choice.actorIndex);
-    const deal = await readStoredDeal(actor, dealId, serverDeal.updatedAt);
+    const deal = await readStoredDeal(actor, dealId, serverDeal.updatedAt, faults);
     // Putting a deal aside writes no event to compare with `acceptedIds`.
     const actions = getAvailableActions(deal, actor.userId).filter((action) => action !== "archiveDeal");
     const action = isMainStep ? actions[0] : selectWeightedAction(actions, choice.actionIndex);

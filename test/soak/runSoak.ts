@@ -3,7 +3,14 @@ import { readChatOffline, runChatLoad } from "./chatLoad";
 import { runDealLoad, type SoakDeal } from "./dealLoad";
 import { retryUntilSuccess } from "../support/retryUntilSuccess";
 import { crashFunctions, redeliverCrashedTriggers, repeatTriggers } from "./serverFaults";
-import { createTraders, listPartners, setTradersOnline, type FaultCounts, type SoakTrader } from "./traders";
+import {
+  createTraders,
+  listPartners,
+  setTradersOnline,
+  waitForDevice,
+  type FaultCounts,
+  type SoakTrader,
+} from "./traders";
 import { verifyChats, verifyDeal, verifyHistories, verifyHoldings } from "./verification";
 
 /** Two deals of a round share a seller, so that they compete for the same stock at the same time. */
@@ -26,9 +33,9 @@ export interface SoakOptions {
 /** Triggers and listeners finish after the load, so a check is repeated until it holds or times out. */
 const VERIFICATION_OPTIONS = { timeoutMs: 180_000, intervalMs: 1000 };
 
-async function verifyAllChats(traders: SoakTrader[]) {
+async function verifyAllChats(traders: SoakTrader[], faults: FaultCounts) {
   for (const trader of traders) {
-    await retryUntilSuccess(() => verifyChats(trader), VERIFICATION_OPTIONS);
+    await waitForDevice(trader, () => verifyChats(trader), faults);
     await verifyHistories(trader);
   }
 }
@@ -49,6 +56,7 @@ export async function runSoak(options: SoakOptions) {
     clientRestarts: 0,
     functionCrashes: 0,
     redeliveredTriggers: 0,
+    staleListeners: 0,
     repeatedTriggers: 0,
     repeatedCommands: 0,
     translatorFailures: 0,
@@ -75,7 +83,7 @@ export async function runSoak(options: SoakOptions) {
       ...new Set([...senders, ...senderIndexes.flatMap((index) => listPartners(traders, index))]),
     ];
     await setTradersOnline(onlineTraders, true);
-    await verifyAllChats(onlineTraders);
+    await verifyAllChats(onlineTraders, faults);
     await Promise.all(senders.map((trader) => readChatOffline(trader, roundIndex)));
 
     const roundStart = new Date();
@@ -87,7 +95,7 @@ export async function runSoak(options: SoakOptions) {
     const conversationIds = [...new Set(senders.flatMap((trader) => trader.conversationIds))];
     await redeliverCrashedTriggers(conversationIds, roundStart, faults);
 
-    await verifyAllChats(onlineTraders);
+    await verifyAllChats(onlineTraders, faults);
     for (const soakDeal of soakDeals.slice(-dealsPerRound))
       await retryUntilSuccess(() => verifyDeal(soakDeal), VERIFICATION_OPTIONS);
     await setTradersOnline(onlineTraders, false);
@@ -100,7 +108,7 @@ export async function runSoak(options: SoakOptions) {
   }
 
   await setTradersOnline(traders, true);
-  await verifyAllChats(traders);
+  await verifyAllChats(traders, faults);
   const deals = await retryUntilSuccess(() => verifyAllDeals(traders, soakDeals), VERIFICATION_OPTIONS);
   const messageCount = traders.flatMap(({ sentBodies }) => [...sentBodies.values()].flat()).length;
   return { messageCount, deals, faults };

@@ -17,7 +17,8 @@ test("nothing is lost, doubled or reordered under every kind of fault", { timeou
   expect(messageCount).toBe(150);
   expect(deals).toHaveLength(6);
   expect(deals.map((deal) => deal.status)).toContain("completed");
-  const { redeliveredTriggers, ...injectedFaults } = faults;
+  const { redeliveredTriggers, staleListeners, ...injectedFaults } = faults;
   expect(redeliveredTriggers).toBeLessThan(messageCount);
+  expect(staleListeners).toBeLessThanOrEqual(1);
   expect(Object.values(injectedFaults)).not.toContain(0);
 });
