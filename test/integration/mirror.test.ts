@@ -50,14 +50,31 @@ test("a later start reads only what has changed", async () => {
   expect(putDocuments.mock.calls.flatMap(([, documents]) => documents)).toMatchObject([{ id: "changed" }]);
 });
 
-test("a write that committed late with an earlier timestamp is found at the next start", async () => {
-  const { account, database, stop } = await createMirroredClient(3);
-  await stop();
-  await writeMarkers(account.id, ["late"], START_TIME - 50);
+test.each([3, 30])(
+  "a document that committed late among %i recent ones is found at the next start",
+  async (documentCount) => {
+    const { account, database, stop } = await createMirroredClient(documentCount);
+    await stop();
+    await writeMarkers(account.id, ["late"], START_TIME - 50);
 
-  const restarted = await startClient(account, { database });
+    const restarted = await startClient(account, { database });
 
-  await expect.poll(() => restarted.store.getDocument(READ_MARKERS, "late")).not.toBeNull();
+    await expect.poll(() => restarted.store.getDocument(READ_MARKERS, "late")).not.toBeNull();
+  },
+);
+
+test("an update that commits after the start with an earlier timestamp is stored", async () => {
+  const account = await createAccount();
+  await writeMarkers(account.id, ["updated"], START_TIME - 2000);
+  await writeMarkers(account.id, ["newest"], START_TIME);
+  const client = await startClient(account);
+  await expect.poll(() => client.store.listDocuments(READ_MARKERS)).toHaveLength(2);
+
+  await writeMarkers(account.id, ["updated"], START_TIME - 1000);
+
+  await expect
+    .poll(() => client.store.getDocument(READ_MARKERS, "updated"))
+    .toMatchObject({ updatedAt: START_TIME - 1000 });
 });
 
 test("changes keep arriving after a large batch has replaced the listener", async () => {
