@@ -10,8 +10,8 @@ import { hasOverlap, type Interval, type ReplayTimeline } from "./timeline";
 /** A longer gap between two packets means that the camera was off or the device was gone. */
 const MAX_PACKET_GAP_MS = 2000;
 const LAST_PACKET_DURATION_MS = 200;
-/** Each download ends in an ffprobe process, and this many together need less memory than the encoder. */
-const MAX_CONCURRENT_DOWNLOADS = 2;
+/** Each download ends in an ffprobe process, so their number bounds the memory. A full stage takes one turn. */
+const MAX_CONCURRENT_DOWNLOADS = 4;
 
 export type TrackKind = "audio" | "video";
 
