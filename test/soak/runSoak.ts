@@ -36,7 +36,7 @@ const VERIFICATION_OPTIONS = { timeoutMs: 180_000, intervalMs: 1000 };
 async function verifyAllChats(traders: SoakTrader[], faults: FaultCounts) {
   for (const trader of traders) {
     await waitForDevice(trader, () => verifyChats(trader), faults);
-    await verifyHistories(trader);
+    await verifyHistories(trader, faults);
   }
 }
 

@@ -19,8 +19,7 @@ import { assertEventLog, assertSingleOpenOffer, assertStock, assertTotals } from
 import { readDeal, readDealEvents, readOffers, readProofs } from "../support/deals";
 import { readItem } from "../support/items";
 import type { SoakDeal } from "./dealLoad";
-import { retryUntilSuccess } from "../support/retryUntilSuccess";
-import type { SoakTrader } from "./traders";
+import { waitForDevice, type FaultCounts, type SoakTrader } from "./traders";
 
 async function readMessages(conversationId: string) {
   const { docs } = await getConversationRef(conversationId).collection("messages").orderBy("sentAt").get();
@@ -59,17 +58,18 @@ export async function verifyChats({ userId, client, conversationIds, sentBodies,
 }
 
 /** Opens each of a trader's chats, and checks that it ends with the server's messages, without a gap. */
-export async function verifyHistories({ client, conversationIds }: SoakTrader) {
-  for (const conversationId of conversationIds) {
+export async function verifyHistories(trader: SoakTrader, faults: FaultCounts) {
+  for (const conversationId of trader.conversationIds) {
     const expectedMessages = await readMessages(conversationId);
-    const feed = new MessageFeed(client, conversationId);
+    const feed = new MessageFeed(trader.client, conversationId);
     const stopFeed = feed.start();
-    await retryUntilSuccess(
-      () => {
+    await waitForDevice(
+      trader,
+      async () => {
         const { messages = [] } = feed.state.getState();
         assert.deepEqual(messages, expectedMessages.slice(-Math.max(messages.length, MESSAGE_PAGE_SIZE)));
       },
-      { intervalMs: 10 },
+      faults,
     );
     stopFeed();
   }

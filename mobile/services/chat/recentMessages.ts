@@ -97,7 +97,10 @@ export class RecentMessages {
 
   private applyNewestPage(snapshot: QuerySnapshot): Promise<void> {
     const page = decodeMessages(snapshot).reverse();
-    return this.setMessages(joinMessages(this.messages, page) ?? page);
+    const joined = joinMessages(this.messages, page) ?? page;
+    // A message that a burst pushes off the page before it is processed would never be read again.
+    const hasStaleMessage = joined.slice(0, -page.length).some(({ isProcessed }) => !isProcessed);
+    return this.setMessages(hasStaleMessage ? page : joined);
   }
 
   /**

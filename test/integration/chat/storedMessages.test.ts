@@ -66,6 +66,18 @@ test("every message of a burst that replaces the listener gets its translation",
   await expect.poll(getMessages).toMatchObject(expected);
 });
 
+test("a message that leaves the newest page unprocessed does not stay stored", async () => {
+  const { sender, recipient, conversationId, messages } = await createStoredChat(MESSAGE_PAGE_SIZE);
+  const storedMessages = new StoredMessages(recipient.store, conversationId);
+  await storedMessages.saveMessages([{ ...messages[0], isProcessed: false }]);
+
+  await enqueueText(sender, conversationId, "New");
+
+  await expect
+    .poll(async () => (await storedMessages.loadMessages()).map(({ body }) => body))
+    .toEqual([...listBodies("Message", MESSAGE_PAGE_SIZE).slice(1), "New"]);
+});
+
 test("a translation on demand is stored on the device", async () => {
   const { recipient, conversationId } = await createStoredChat(3);
   const { feed, getBodies } = startFeed(recipient, conversationId);
