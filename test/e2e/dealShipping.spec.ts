@@ -90,7 +90,10 @@ test("a party's own paper can be added and removed", async ({ createTrader }) =>
   await screen.submitDialog("common.save");
 
   await seller.page.getByRole("button", { name: "Edit: Feeding record" }).click();
-  await screen.confirmAction("removePaper");
+  await screen.startAction("removePaper");
+  // The sheet below the confirmation has a button of the same name.
+  await expect(seller.page.getByRole("dialog").last()).toContainText("Remove this paper?");
+  await screen.submitDialog("deals.actions.removePaper");
 
   await expect(seller.page.getByTestId("deal-event").first()).toContainText("Paper removed");
   await expect(seller.page.getByTestId("paper")).toHaveCount(0);
