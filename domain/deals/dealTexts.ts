@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { documentIdSchema } from "../common";
-import { getTranslationStatus, languageSchema, type Language, type Translatable } from "../languages";
+import { languageSchema, type Translatable } from "../languages";
 import type { DealEvent } from "./events";
 import { DEAL_LIMITS } from "./fields";
 
@@ -57,9 +57,4 @@ export function findDealText(texts: DealText[] | undefined, original: string): D
     authorId: attempts[0].authorId,
     translations: Object.assign({}, ...attempts.map((attempt) => attempt.translations)),
   };
-}
-
-/** Whether `text` was written in `language` or has been translated into it. */
-export function isReadableIn(text: DealText, language: Language): boolean {
-  return ["notNeeded", "translated"].includes(getTranslationStatus(text, language));
 }

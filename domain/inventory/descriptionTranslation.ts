@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { documentIdSchema } from "../common";
-import { getTranslationStatus, languageSchema, type Language, type Translatable } from "../languages";
+import { isReadableIn, languageSchema, type Language, type Translatable } from "../languages";
 
 export const translateItemDescriptionSchema = z.object({
   itemId: documentIdSchema,
@@ -22,6 +22,5 @@ export function isTranslationReusable(
   description: string,
   language: Language,
 ): boolean {
-  const status = getTranslationStatus(stored, language);
-  return stored.description === description && (status === "translated" || status === "notNeeded");
+  return stored.description === description && isReadableIn(stored, language);
 }

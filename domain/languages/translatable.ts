@@ -14,3 +14,8 @@ export function getTranslationStatus(text: Translatable, readerLanguage: Languag
   if (text.translations[readerLanguage] !== undefined) return "translated";
   return text.translationFailed ? "failed" : "missing";
 }
+
+/** Whether `text` was written in `language` or has been translated into it. */
+export function isReadableIn(text: Translatable, language: Language): boolean {
+  return ["notNeeded", "translated"].includes(getTranslationStatus(text, language));
+}
