@@ -4,6 +4,8 @@ import type { AddressInfo } from "node:net";
 
 import { LOOPBACK_HOST } from "@hatchport/dev/stack/settings";
 
+import { isIntactListenResponse } from "./firestoreResponses";
+
 /** A gRPC message starts with a compression flag and a 32-bit length. */
 const PREFIX_LENGTH = 5;
 /** A Firestore response holds at most one document of 1 MiB. */
@@ -14,41 +16,55 @@ const UNAVAILABLE_TRAILERS = { "grpc-status": "14", "grpc-message": "Malformed g
 
 export type ResponseObserver = (message: Buffer) => void;
 
-/** Returns the whole messages at the start of `buffer`, with their prefixes, or null if one is malformed. */
-function splitMessages(buffer: Buffer) {
+interface ProxyOptions {
+  /** A free port is chosen by default. */
+  port?: number;
+  createObserver?(methodName: string): ResponseObserver;
+}
+
+/** Returns the messages in `buffer` without their prefixes, unless the last is partial or one is malformed. */
+function splitMessages(buffer: Buffer): Buffer[] | "partial" | "malformed" {
   const messages: Buffer[] = [];
   let remainder = buffer;
   while (remainder.length >= PREFIX_LENGTH) {
     const endOffset = PREFIX_LENGTH + remainder.readUInt32BE(1);
-    if (remainder[0] !== 0 || endOffset > MAX_MESSAGE_LENGTH) return null;
+    if (remainder[0] !== 0 || endOffset > MAX_MESSAGE_LENGTH) return "malformed";
     if (remainder.length < endOffset) break;
-    messages.push(remainder.subarray(0, endOffset));
+    messages.push(remainder.subarray(PREFIX_LENGTH, endOffset));
     remainder = remainder.subarray(endOffset);
   }
-  return { messages, remainder };
+  return remainder.length > 0 ? "partial" : messages;
 }
 
 function forwardCall(
   call: ServerHttp2Stream,
   headers: IncomingHttpHeaders,
   upstream: ClientHttp2Session,
-  observeResponse?: ResponseObserver,
+  createObserver: ProxyOptions["createObserver"],
 ) {
+  const methodName = headers[":path"]!.split("/").at(-1)!;
+  const observeResponse = createObserver?.(methodName);
   const request = upstream.request(headers);
-  let remainder: Buffer = Buffer.alloc(0);
+  let pendingBytes: Buffer = Buffer.alloc(0);
   let partialMessageTimer: NodeJS.Timeout | undefined;
   let trailers: IncomingHttpHeaders = UNAVAILABLE_TRAILERS;
 
+  /** Nothing is forwarded before a message boundary, because what follows a message can prove it malformed. */
   function forwardChunk(chunk: Buffer) {
     clearTimeout(partialMessageTimer);
-    const split = splitMessages(Buffer.concat([remainder, chunk]));
-    if (!split) return request.destroy();
-    remainder = split.remainder;
-    if (remainder.length > 0)
+    pendingBytes = Buffer.concat([pendingBytes, chunk]);
+    const messages = splitMessages(pendingBytes);
+    if (messages === "partial") {
       partialMessageTimer = setTimeout(() => request.destroy(), PARTIAL_MESSAGE_TIMEOUT_MS);
-    for (const message of split.messages) {
-      observeResponse?.(message.subarray(PREFIX_LENGTH));
-      call.write(message);
+    } else if (
+      messages === "malformed" ||
+      (methodName === "Listen" && !messages.every(isIntactListenResponse))
+    ) {
+      request.destroy();
+    } else {
+      for (const message of messages) observeResponse?.(message);
+      call.write(pendingBytes);
+      pendingBytes = Buffer.alloc(0);
     }
   }
 
@@ -66,12 +82,6 @@ function forwardCall(
   call.pipe(request);
 }
 
-interface ProxyOptions {
-  /** A free port is chosen by default. */
-  port?: number;
-  createObserver?(methodName: string): ResponseObserver;
-}
-
 /**
  * Forwards gRPC to a loopback port, and ends a call as UNAVAILABLE at a malformed response. The Firestore
  * emulator sends one when a write races with the start or end of a listener (firebase-tools issue 8654).
@@ -87,9 +97,7 @@ export async function startGrpcProxy(upstreamPort: number, { port = 0, createObs
       sessions.delete(session);
       upstream.destroy();
     });
-    session.on("stream", (call, headers) =>
-      forwardCall(call, headers, upstream, createObserver?.(headers[":path"]!.split("/").at(-1)!)),
-    );
+    session.on("stream", (call, headers) => forwardCall(call, headers, upstream, createObserver));
   });
   await once(server.listen(port, LOOPBACK_HOST).unref(), "listening");
   return {
