@@ -1,13 +1,18 @@
 import { getUserRef } from "@hatchport/functions/chat/references";
 import { getDatabase } from "@hatchport/functions/common/firestore";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { READ_MARKERS } from "@/services/chat/conversationService";
+import * as lateCommits from "@/services/sync/lateCommits";
 
 import { createAccount } from "../support/accounts";
 import { startClient } from "../support/clients";
 
 const START_TIME = Date.parse("2026-01-01");
+
+function listIds(prefix, count) {
+  return Array.from({ length: count }, (_, index) => `${prefix}${index}`);
+}
 
 async function writeMarkers(userId, ids, updatedAt) {
   const batch = getDatabase().batch();
@@ -22,11 +27,7 @@ async function writeMarkers(userId, ids, updatedAt) {
 
 async function createMirroredClient(documentCount) {
   const account = await createAccount();
-  await writeMarkers(
-    account.id,
-    Array.from({ length: documentCount }, (_, index) => `marker${index}`),
-    START_TIME,
-  );
+  await writeMarkers(account.id, listIds("marker", documentCount), START_TIME);
   const client = await startClient(account);
   await expect.poll(() => client.mirrorStatuses.getState()[READ_MARKERS.name]?.phase).toBe("complete");
   return client;
@@ -77,10 +78,26 @@ test("an update that commits after the start with an earlier timestamp is stored
     .toMatchObject({ updatedAt: START_TIME - 1000 });
 });
 
+test("a late update between two large batches is stored, although their total count is unchanged", async () => {
+  const client = await createMirroredClient(30);
+  await writeMarkers(client.userId, listIds("batch", 60), START_TIME + 2000);
+  await expect.poll(() => client.store.listDocuments(READ_MARKERS)).toHaveLength(90);
+  await client.stop();
+  await writeMarkers(client.userId, ["marker0"], START_TIME + 1000);
+  // Shortens the mirror's wait before it closes a range. The range itself stays one minute long.
+  const commitLagSpy = vi.spyOn(lateCommits, "COMMIT_LAG_MS", "get").mockReturnValue(0);
+  onTestFinished(() => commitLagSpy.mockRestore());
+
+  const restarted = await startClient(client.account, { database: client.database });
+
+  await expect
+    .poll(() => restarted.store.getDocument(READ_MARKERS, "marker0"))
+    .toMatchObject({ updatedAt: START_TIME + 1000 });
+});
+
 test("changes keep arriving after a large batch has replaced the listener", async () => {
   const client = await createMirroredClient(1);
-  const batchIds = Array.from({ length: 200 }, (_, index) => `batch${index}`);
-  await writeMarkers(client.userId, batchIds, START_TIME + 1000);
+  await writeMarkers(client.userId, listIds("batch", 200), START_TIME + 1000);
   await expect.poll(() => client.store.listDocuments(READ_MARKERS)).toHaveLength(201);
 
   await writeMarkers(client.userId, ["later"], START_TIME + 2000);

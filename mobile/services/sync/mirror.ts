@@ -17,6 +17,7 @@ import {
 import type { Session } from "../session";
 import type { LocalCollection } from "../storage/localStore";
 import { retryWithBackoff, waitForDelay } from "./backoff";
+import { COMMIT_LAG_MS, LateCommitTracker, type TimeRange } from "./lateCommits";
 import { decodeSnapshot, listenToSnapshots, type Unsubscribe } from "./listen";
 
 const FIRST_PAGE_SIZE = 40;
@@ -24,10 +25,6 @@ const BACKFILL_PAGE_SIZE = 400;
 const MAX_LISTENER_SIZE = 50;
 /** Lets the first page render before older pages compete for the thread. */
 const BACKFILL_DELAY_MS = 750;
-/** The longest that a write is assumed to commit after its server timestamp was taken. */
-const COMMIT_LAG_MS = 60_000;
-/** How many stored documents a new listener may read again in order to cover `COMMIT_LAG_MS`. */
-const MAX_OVERLAP_SIZE = 10;
 
 export interface MirroredDocument {
   id: string;
@@ -53,12 +50,6 @@ interface MirrorProgress {
   backfillCursor?: MirroredDocument;
 }
 
-/** The `updatedAt` values above `after`, up to and including `until`. */
-interface TimeRange {
-  after: number;
-  until: number;
-}
-
 function isCommitted(snapshot: QueryDocumentSnapshot): boolean {
   return !snapshot.metadata.hasPendingWrites;
 }
@@ -69,17 +60,28 @@ export class Mirror<Document extends MirroredDocument> {
   /** The `updatedAt` of each document that this run has stored. */
   private readonly storedVersions = new Map<string, number>();
   private readonly lifetime = new AbortController();
+  private readonly lateCommits: LateCommitTracker;
+  private closingTimer: ReturnType<typeof setTimeout> | undefined;
   private stopListening: Unsubscribe | undefined;
 
   constructor(
     private readonly session: Session,
     private readonly collection: MirroredCollection<Document>,
-  ) {}
+  ) {
+    this.lateCommits = new LateCommitTracker(session.store, collection.name, {
+      signal: this.lifetime.signal,
+      countRange: async (range) => (await getCountFromServer(this.buildRangeQuery(range))).data().count,
+      reloadRange: async (range) => {
+        await this.storeSnapshot(await getDocsFromServer(this.buildRangeQuery(range)));
+      },
+    });
+  }
 
   start(): Unsubscribe {
     void this.synchronize();
     return () => {
       this.lifetime.abort();
+      clearTimeout(this.closingTimer);
       this.stopListening?.();
     };
   }
@@ -87,31 +89,31 @@ export class Mirror<Document extends MirroredDocument> {
   private async synchronize(): Promise<void> {
     await this.runWithRetry(() => this.restoreProgress());
     if (this.progress.phase === "empty") await this.runWithRetry(() => this.loadOlderPage(FIRST_PAGE_SIZE));
-    const uncoveredRange = await this.startListener();
+    await this.startListener();
     await waitForDelay(BACKFILL_DELAY_MS);
     while (this.progress.phase === "partial" && !this.lifetime.signal.aborted) {
       await this.runWithRetry(() => this.loadOlderPage(BACKFILL_PAGE_SIZE));
     }
-    await this.runWithRetry(() => this.loadLateCommits(uncoveredRange));
+    await this.runWithRetry(() => this.lateCommits.checkTotalCount());
   }
 
-  /**
-   * A write can commit after one with a later timestamp, so the listener starts up to `COMMIT_LAG_MS` before
-   * `syncedUntil`. Returns the part of that time that holds too many documents to be covered.
-   */
-  private async startListener(): Promise<TimeRange> {
-    const after = Math.max(0, this.progress.syncedUntil - COMMIT_LAG_MS);
-    const range = { after, until: after };
-    await this.runWithRetry(async () => {
-      const [row] = await this.session.store.executeSql<MirroredDocument | undefined>(
-        `SELECT id, data->>'updatedAt' AS updatedAt FROM documents WHERE collection = ?
-         ORDER BY data->>'updatedAt' DESC LIMIT 1 OFFSET ?`,
-        [this.collection.name, MAX_OVERLAP_SIZE],
-      );
-      range.until = Math.max(after, Math.min(row?.updatedAt ?? 0, this.progress.syncedUntil));
+  private startListener(): Promise<void> {
+    return this.runWithRetry(async () => {
+      const listenerStart = await this.lateCommits.planListenerStart(this.progress.syncedUntil);
+      if (this.lifetime.signal.aborted) return;
+      await this.listenToChanges(listenerStart);
+      this.scheduleRangeClosing(listenerStart);
     });
-    if (!this.lifetime.signal.aborted) await this.listenToChanges(range.until);
-    return range;
+  }
+
+  /** A range that is not closed now stays stored, and the timer of the next listener closes it. */
+  private scheduleRangeClosing(listenerStart: number): void {
+    clearTimeout(this.closingTimer);
+    if (this.lifetime.signal.aborted || !this.lateCommits.hasUncheckedRange()) return;
+    this.closingTimer = setTimeout(() => {
+      if (this.progress.phase !== "complete") return;
+      void this.runWithRetry(() => this.lateCommits.closeRange(listenerStart));
+    }, COMMIT_LAG_MS);
   }
 
   /** Resolves once the first snapshot is stored. Snapshots are stored strictly in order. */
@@ -125,18 +127,13 @@ export class Mirror<Document extends MirroredDocument> {
             .then(() => this.runWithRetry(() => this.storeChanges(snapshot)))
             .then(resolve);
           if (snapshot.docs.filter(isCommitted).length <= MAX_LISTENER_SIZE) return;
+          // A listener holds every document changed since it began, so a large one is replaced by a small one.
           this.stopListening?.();
-          void lastWrite.then(() => this.renewListener());
+          void lastWrite.then(() => this.startListener());
         },
         error: (error) => this.publishStatus(error),
       });
     });
-  }
-
-  /** A listener holds every document changed since it began, so a large one is replaced by a small one. */
-  private async renewListener(): Promise<void> {
-    const uncoveredRange = await this.startListener();
-    await this.runWithRetry(() => this.loadLateCommits(uncoveredRange));
   }
 
   private async storeChanges(snapshot: QuerySnapshot): Promise<void> {
@@ -155,21 +152,6 @@ export class Mirror<Document extends MirroredDocument> {
     if (page.size < pageSize) return this.saveProgress({ phase: "complete", syncedUntil });
     const { id, updatedAt } = decodeSnapshot<Document>(page.docs[pageSize - 1]);
     return this.saveProgress({ phase: "partial", syncedUntil, backfillCursor: { id, updatedAt } });
-  }
-
-  /** Compares the stored and the server's count of a range, and reloads it on a mismatch. */
-  private async loadLateCommits({ after, until }: TimeRange): Promise<void> {
-    if (after === until) return;
-    const recent = this.buildQuery(
-      where("updatedAt", ">", Timestamp.fromMillis(after)),
-      where("updatedAt", "<=", Timestamp.fromMillis(until)),
-    );
-    const serverCount = (await getCountFromServer(recent)).data().count;
-    const [{ localCount }] = await this.session.store.executeSql<{ localCount: number }>(
-      "SELECT count(*) AS localCount FROM documents WHERE collection = ? AND data->>'updatedAt' BETWEEN ? AND ?",
-      [this.collection.name, after + 1, until],
-    );
-    if (serverCount !== localCount) await this.storeSnapshot(await getDocsFromServer(recent));
   }
 
   /** Stores and returns, newest first, the committed documents that are newer than their stored version. */
@@ -196,7 +178,15 @@ export class Mirror<Document extends MirroredDocument> {
     return query(this.collection.createQuery(this.session), ...newestFirst, ...constraints);
   }
 
+  private buildRangeQuery({ after, until }: TimeRange): Query {
+    return this.buildQuery(
+      where("updatedAt", ">", Timestamp.fromMillis(after)),
+      where("updatedAt", "<=", Timestamp.fromMillis(until)),
+    );
+  }
+
   private async restoreProgress(): Promise<void> {
+    await this.lateCommits.restoreRange();
     this.progress = (await this.session.store.getValue(`mirror/${this.collection.name}`)) ?? this.progress;
     this.publishStatus();
   }
