@@ -1,4 +1,4 @@
-import "firebase/auth";
+import type { Persistence, ReactNativeAsyncStorage } from "firebase/auth";
 
 // The package exports this function under the `react-native` condition, but omits it from its public types.
 declare module "firebase/auth" {

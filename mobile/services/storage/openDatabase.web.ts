@@ -31,15 +31,13 @@ interface PendingRequest {
 const CHANNEL_NAME = "hatchport-sqlite";
 const channel = new BroadcastChannel(CHANNEL_NAME);
 const pendingRequests = new Map<string, PendingRequest>();
-const openFiles = new Map<string, Promise<SqlDatabase>>();
 let isLeader = false;
 
 async function executeRequest(request: StatementRequest): Promise<StatementResponse> {
   const { requestId, userId, statement, parameters } = request;
-  const file = openFiles.get(userId) ?? openSqliteFile(userId);
-  openFiles.set(userId, file);
   try {
-    return { type: "response", requestId, rows: await (await file).execute(statement, parameters) };
+    const file = await openSqliteFile(userId);
+    return { type: "response", requestId, rows: await file.execute(statement, parameters) };
   } catch (error) {
     return { type: "response", requestId, rows: [], errorMessage: String(error) };
   }

@@ -1,3 +1,4 @@
+import { jest } from "@jest/globals";
 import sqlite, { type BindValues } from "node-sqlite3-wasm";
 
 /** The calls of expo-sqlite that the app and expo-sqlite's own key-value store make, on real SQLite. */
@@ -22,11 +23,11 @@ function createDatabase() {
 /** As a file would, a database outlasts the connection that opened it. */
 const databases = new Map<string, ReturnType<typeof createDatabase>>();
 
-export function openDatabaseSync(name: string) {
+function getDatabase(name: string) {
   if (!databases.has(name)) databases.set(name, createDatabase());
   return databases.get(name);
 }
 
-export async function openDatabaseAsync(name: string) {
-  return openDatabaseSync(name);
-}
+export const openDatabaseSync = jest.fn(getDatabase);
+
+export const openDatabaseAsync = jest.fn(async (name: string) => getDatabase(name));
