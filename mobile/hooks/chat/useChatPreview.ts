@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { translateLastMessage } from "@/services/chat/previewTranslation";
+import { requestTranslations } from "@/services/chat/translationRequest";
 import { getTraderName } from "@/utils/traderName";
 
 import { useProfile, useSession } from "../useAppContext";
@@ -29,7 +29,7 @@ function usePreviewTranslation({ id: conversationId, lastMessage, lastMessageAt 
     // The query cache prevents a second request from a row that scrolls out of view and back.
     const query = {
       queryKey: ["previewTranslation", conversationId, messageId, language],
-      queryFn: () => translateLastMessage(session, conversationId, messageId, language),
+      queryFn: () => requestTranslations(session, conversationId, [messageId], language),
       staleTime: Infinity,
     };
     const timer = setTimeout(() => void queryClient.prefetchQuery(query), getRemainingGraceMs(lastMessageAt));

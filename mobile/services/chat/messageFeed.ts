@@ -4,7 +4,6 @@ import { createStore } from "zustand/vanilla";
 
 import { reuseEqualRows } from "@/utils/reuseEqualRows";
 
-import { callFunction } from "../firebase/callFunction";
 import type { Session } from "../session";
 import type { Unsubscribe } from "../sync/listen";
 import { buildMessageQuery, decodeMessages, getMessageCursor, MESSAGE_PAGE_SIZE } from "./messageQueries";
@@ -16,6 +15,7 @@ import {
   type MessageWindow,
 } from "./messageWindow";
 import { mayHaveOlder, RecentMessages } from "./recentMessages";
+import { requestTranslations } from "./translationRequest";
 
 const EMPTY_WINDOW: MessageWindow = { messages: [], hasOlder: false, hasNewer: false };
 
@@ -70,8 +70,7 @@ export class MessageFeed {
 
   /** Has the server translate and store messages. Processed messages have no listener, so the reply is applied. */
   async translateMessages(messageIds: string[], language: Language): Promise<void> {
-    const input = { conversationId: this.conversationId, messageIds, language };
-    const translated = await callFunction<Message[]>(this.session, "translateMessages", input);
+    const translated = await requestTranslations(this.session, this.conversationId, messageIds, language);
     this.setWindow({ ...this.window, messages: replaceMessages(this.window.messages, translated) });
     await this.recentMessages.updateMessages(translated);
   }
