@@ -3,13 +3,16 @@ import type { Block } from "@hatchport/domain";
 import { BLOCKS, blockUser, unblockUser } from "@/services/chat/blockService";
 import type { Loadable } from "@/types/loadable";
 
-import { useLocalDocument, useLocalQuery } from "../useLocalQuery";
+import { useLocalDocument, useLocalQuery, useMirrorStatus } from "../useLocalQuery";
 import { useSessionMutation, type Mutation } from "../useSessionMutation";
 
+/** After a failed read, an empty list counts as unknown. */
 export function useBlocks(): Loadable<Block[]> {
-  return useLocalQuery({ collections: [BLOCKS], key: ["blocks"] }, ({ store }) =>
+  const syncError = useMirrorStatus(BLOCKS)?.error;
+  const { data, error } = useLocalQuery({ collections: [BLOCKS], key: ["blocks"] }, ({ store }) =>
     store.listDocuments(BLOCKS),
   );
+  return { data: syncError && data?.length === 0 ? undefined : data, error: error ?? syncError };
 }
 
 /** Returns whether the signed-in user has blocked `userId`. */

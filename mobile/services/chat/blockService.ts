@@ -20,8 +20,12 @@ function getBlocksRef(session: Session): CollectionReference {
 }
 
 export function syncBlocks(session: Session): Unsubscribe {
+  const publishStatus = (error?: Error): void =>
+    session.mirrorStatuses.setState({ [BLOCKS.name]: { phase: error ? "empty" : "complete", error } });
   return listenToQuery<Block>(getBlocksRef(session), {
-    next: (blocks) => void session.store.replaceDocuments(BLOCKS, blocks),
+    next: (blocks) =>
+      void session.store.replaceDocuments(BLOCKS, blocks).then(() => publishStatus(), publishStatus),
+    error: publishStatus,
   });
 }
 
