@@ -64,6 +64,18 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
     },
   },
+  {
+    files: ["functions/**/*.ts"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.name=/^get(App|Auth|Firestore|Functions)$/][arguments.length=0]",
+          message: "A deployed function may have no default app. Use getAdminApp().",
+        },
+      ],
+    },
+  },
   restrictImports(["domain/**/*.ts"], [APP, SERVER, DATA_SDKS]),
   restrictImports(["functions/**/*.ts"], [APP]),
   restrictImports(["mobile/**/*.{ts,tsx}"], [SERVER, ALL_ICONS]),

@@ -1,6 +1,7 @@
 import { LANGUAGE_CODES, type Stream, type StreamDetails, type Translatable } from "@hatchport/domain";
 import { getFunctions } from "firebase-admin/functions";
 
+import { getAdminApp } from "../common/adminApp";
 import { decodeSnapshot, getDatabase } from "../common/firestore";
 import { translateText, type Translator } from "../translation";
 import { findStream, getStreamRef } from "./references";
@@ -17,7 +18,7 @@ export function hasSameTitle(first: StreamDetails | undefined, second: StreamDet
 }
 
 export function enqueueTitleTranslation(streamId: string): Promise<void> {
-  return getFunctions().taskQueue<TitleTask>(TITLE_TASK_NAME).enqueue({ streamId });
+  return getFunctions(getAdminApp()).taskQueue<TitleTask>(TITLE_TASK_NAME).enqueue({ streamId });
 }
 
 /** Takes the languages in turn, because loading all models at once could exceed each translation's timeout. */
