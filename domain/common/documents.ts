@@ -1,7 +1,7 @@
 import * as z from "zod";
 
-/** A Firestore document id. It cannot contain a slash, so it is safe to use in a path. */
-export const documentIdSchema = z.string().regex(/^[\w-]{1,200}$/);
+/** A Firestore document id that is safe in a path: it has no slash, and is not of the reserved form `__name__`. */
+export const documentIdSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,200}$/);
 
 function isTimestamp(value: object): value is { toMillis(): number } {
   return "toMillis" in value && typeof value.toMillis === "function";

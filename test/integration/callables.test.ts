@@ -39,3 +39,9 @@ describe.each(CALLABLE_NAMES)("%s", (name) => {
     await expect(callFunction(signedIn, name, input)).rejects.toMatchObject({ code: "invalidInput" });
   });
 });
+
+test("an id that Firestore reserves is refused as invalid input", async () => {
+  const call = callFunction(signedIn, "openConversation", { otherUserId: "__name__" });
+
+  await expect(call).rejects.toMatchObject({ code: "invalidInput" });
+});
