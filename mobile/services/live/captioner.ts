@@ -24,6 +24,7 @@ export function startCaptioner(
   const segmenter = new TranscriptSegmenter(listener.onSegment);
   const firstResultTimer = setTimeout(() => listener.onFailureChange("noSpeech"), FIRST_RESULT_TIMEOUT_MS);
   let failureCount = 0;
+  let hasRecognizedSpeech = false;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let stopRecognition: () => void;
 
@@ -36,10 +37,13 @@ export function startCaptioner(
     stopRecognition = recognizer.start(locale, {
       onResult(result) {
         failureCount = 0;
+        hasRecognizedSpeech = true;
         reportStatus(undefined);
         segmenter.addResult(result);
       },
-      onEnd(failure) {
+      onEnd(cause) {
+        // iOS also reports a recognizer as unavailable while it cannot reach its service.
+        const failure = cause === "unavailable" && hasRecognizedSpeech ? "interrupted" : cause;
         segmenter.endUtterance();
         if (failure) reportStatus(failure);
         if (failure === "denied" || failure === "unavailable") return;

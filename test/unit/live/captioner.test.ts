@@ -139,6 +139,15 @@ describe("a recognizer that stops by itself", () => {
     expect(failures).toEqual(["interrupted", undefined]);
   });
 
+  test("is started again when it becomes unavailable after it has recognized speech", () => {
+    const { emitEnd, emitFinal, failures, sessions } = setUpCaptioner();
+    emitFinal("before the outage");
+    emitEnd("unavailable");
+    vi.runAllTimers();
+    expect(failures.at(-1)).toBe("interrupted");
+    expect(sessions).toHaveLength(2);
+  });
+
   test.each(["denied", "unavailable"] as const)("is not started again after %s", (failure) => {
     const { emitEnd, failures, sessions } = setUpCaptioner();
     emitEnd(failure);
