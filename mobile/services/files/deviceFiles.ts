@@ -1,6 +1,9 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+/** The directories in which Expo's modules leave picked and re-encoded files, and the app's own exports. */
+const TEMPORARY_NAME_PATTERN = /^(DocumentPicker|ImagePicker|ImageManipulator|hatchport-.+)$/;
+
 /** Returns a handle to the local file at `uri`. */
 export async function openBlob(uri: string): Promise<Blob> {
   return new File(uri);
@@ -16,4 +19,11 @@ export async function saveTextFile(fileName: string, text: string, mime: string)
   file.create({ overwrite: true });
   file.write(text);
   await openFileExternally(file.uri, mime);
+}
+
+/** Removes the user's files from the cache directory, which also holds assets that are in use. */
+export async function removeTemporaryFiles(): Promise<void> {
+  for (const entry of Paths.cache.list()) {
+    if (TEMPORARY_NAME_PATTERN.test(entry.name)) entry.delete();
+  }
 }

@@ -14,3 +14,6 @@ export async function saveTextFile(fileName: string, text: string, mime: string)
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A browser keeps no copy of a picked or exported file. */
+export async function removeTemporaryFiles(): Promise<void> {}

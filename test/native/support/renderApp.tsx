@@ -9,7 +9,6 @@ import { signOut } from "firebase/auth";
 import { disableNetwork } from "firebase/firestore";
 
 import { AppRoot } from "@/components/shell/AppRoot";
-import { accountStore } from "@/services/account/accountStore";
 import * as streamService from "@/services/live/streamService";
 import { writeLastUserId } from "@/services/storage/lastUser";
 import type { LiveSource } from "@/services/sync/liveSource";
@@ -102,6 +101,5 @@ export async function renderApp(
 afterEach(async () => {
   cleanup();
   streamSpies.forEach((spy) => spy.mockRestore());
-  accountStore.setState(accountStore.getInitialState(), true);
   await Promise.all(getApps().map(deleteApp));
 });
