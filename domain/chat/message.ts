@@ -4,7 +4,7 @@ import { documentIdSchema } from "../common";
 import { languageSchema, type Translatable } from "../languages";
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MAX_LISTING_TITLE_LENGTH = 500;
+const MAX_LISTING_TITLE_LENGTH = 500;
 export const MAX_MESSAGES_PER_TRANSLATION_REQUEST = 20;
 
 const listingRefSchema = z.object({

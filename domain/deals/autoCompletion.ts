@@ -3,7 +3,7 @@ import type { Deal } from "./deal";
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const AUTO_COMPLETION_DELAY_MS = 14 * DAY_MS;
-export const COMPLETION_REMINDER_LEAD_MS = 3 * DAY_MS;
+const COMPLETION_REMINDER_LEAD_MS = 3 * DAY_MS;
 
 type CompletionSchedule = Pick<Deal, "autoCompleteAt" | "nextSweepAt">;
 

@@ -37,7 +37,11 @@ export function isHatchDate(text: string): boolean {
 export const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().overwrite((text) => text.replace(NO_BREAK_SPACES, " ")).max(maxLength, "tooLong");
+  return z
+    .string()
+    .trim()
+    .overwrite((text) => text.replace(NO_BREAK_SPACES, " "))
+    .max(maxLength, "tooLong");
 }
 
 /** The fields that an owner writes. Every signed-in user can read all of them while the item is listed. */
@@ -66,7 +70,7 @@ export const itemFieldsSchema = z.object({
 
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
-export const ITEM_FIELD_NAMES = itemFieldsSchema.keyof().options;
+const ITEM_FIELD_NAMES = itemFieldsSchema.keyof().options;
 
 /** The document `inventory/{id}`. Only the server changes the fields that are declared here. */
 export interface InventoryItem extends ItemFields {

@@ -1,5 +1,5 @@
 /** A limit on area instead of edge length keeps a long screenshot of a bank transfer legible. */
-export const MAX_PHOTO_PIXELS = 2_500_000;
+const MAX_PHOTO_PIXELS = 2_500_000;
 
 export interface PhotoSize {
   width: number;

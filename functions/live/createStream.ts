@@ -17,7 +17,7 @@ import { getStreamRef, getStreamsRef } from "./references";
 import { enqueueTitleTranslation, hasSameTitle } from "./translateTitle";
 import { appendHistoryEntry } from "./updateLiveStream";
 
-export const NEW_STREAM_LIMIT: RateLimit = { name: "newStream", maxPerHour: 30 };
+const NEW_STREAM_LIMIT: RateLimit = { name: "newStream", maxPerHour: 30 };
 export const MAX_SCHEDULED_STREAMS = 5;
 
 export function queryHostedStreams(hostId: string, state: Stream["state"]): Query {

@@ -11,7 +11,7 @@ import { findPresence } from "./audience";
 import { getStageRequestRef } from "./references";
 import { updateAsHost, updateLiveStream } from "./updateLiveStream";
 
-export const STAGE_INVITATION_LIMIT: RateLimit = { name: "stageInvitation", maxPerHour: 60 };
+const STAGE_INVITATION_LIMIT: RateLimit = { name: "stageInvitation", maxPerHour: 60 };
 
 async function seatGuest(stream: Stream, transaction: Transaction, userId: string): Promise<Partial<Stream>> {
   const [guest] = await Promise.all([

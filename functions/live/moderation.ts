@@ -3,7 +3,7 @@ import { AppError } from "@hatchport/domain";
 import { getStageRequestRef, getStreamRef } from "./references";
 import { updateAsHost } from "./updateLiveStream";
 
-export const MAX_SILENCED_USERS = 500;
+const MAX_SILENCED_USERS = 500;
 
 export function removeChatLine(hostId: string, streamId: string, lineId: string): Promise<void> {
   return updateAsHost(hostId, streamId, (_stream, transaction) => {

@@ -7,7 +7,7 @@ import { getSegments } from "./composition/timeline";
 import { markReplayFailed, readTimeline, updateReplay } from "./replayDocument";
 import { enqueueReplayTasks, type ReplayTask } from "./replayQueue";
 
-export const REPLAY_RETRY_LIMIT: RateLimit = { name: "replayRetry", maxPerHour: 10 };
+const REPLAY_RETRY_LIMIT: RateLimit = { name: "replayRetry", maxPerHour: 10 };
 
 function listRemainingTasks(streamId: string, replay: PreparingReplay): ReplayTask[] {
   const segmentTasks = Array.from({ length: replay.segmentCount }, (_, segmentIndex) => segmentIndex)

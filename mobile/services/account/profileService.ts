@@ -22,7 +22,7 @@ import type { Session } from "../session";
 import { decodeSnapshot, listenToDocument } from "../sync/listen";
 import type { LiveSource } from "../sync/liveSource";
 
-export const MAX_TRADER_RESULTS = 25;
+const MAX_TRADER_RESULTS = 25;
 
 function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;

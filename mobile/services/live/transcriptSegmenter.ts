@@ -3,7 +3,7 @@ import type { SpeechResult } from "@/types/speechRecognizer";
 import { findResumeIndex, isNewUtterance, joinIntoCaptions, splitTranscript } from "./transcriptTokens";
 
 export const SPEECH_PAUSE_MS = 1200;
-export const MAX_SEGMENT_DURATION_MS = 4000;
+const MAX_SEGMENT_DURATION_MS = 4000;
 
 export interface SpeechSegment {
   text: string;

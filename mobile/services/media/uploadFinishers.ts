@@ -3,7 +3,7 @@ import type { Session } from "../session";
 import { sendUploadedPhoto } from "./photoMessage";
 
 /** What each kind of upload job does once its files are stored. A finisher can run more than once. */
-export const UPLOAD_FINISHERS = {
+const UPLOAD_FINISHERS = {
   chatPhoto: sendUploadedPhoto,
   dealCommand: sendDealCommand,
 } satisfies Record<string, (session: Session, payload: never) => Promise<unknown>>;
