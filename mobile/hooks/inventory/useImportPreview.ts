@@ -1,5 +1,4 @@
 import {
-  
   parseInventorySheet,
   planImport,
   type InventorySheet,
@@ -31,11 +30,8 @@ export interface ParsedSheet {
 /** Parses `text`, and parses it again whenever the user answers a question about it. */
 export function useParsedSheet(text: string): ParsedSheet {
   const { id, language } = useProfile();
-const currency = useUsualCurrency();
-  const [options, setOptions] = useState<SheetOptions>({ currency,
-    locale: language,
-    ownerId: id,
-  });
+  const currency = useUsualCurrency();
+  const [options, setOptions] = useState<SheetOptions>({ currency, locale: language, ownerId: id });
   const appliedOptions = useDebouncedValue(options, PARSE_DEBOUNCE_MS);
   return {
     sheet: useMemo(() => parseInventorySheet(text, appliedOptions), [text, appliedOptions]),
@@ -49,6 +45,8 @@ const currency = useUsualCurrency();
 export function useImportPlan(rows: SheetRow[]): Loadable<PlannedRow[]> {
   // The key is unique to this mount, so that a plan is never made from a cached inventory.
   const queryKey = { collections: [INVENTORY, ITEM_NOTES], key: ["storedInventory", useId()] };
-  const { data: inventory, error } = useLocalQuery(queryKey, loadStoredInventory, { structuralSharing: false });
+  const { data: inventory, error } = useLocalQuery(queryKey, loadStoredInventory, {
+    structuralSharing: false,
+  });
   return { data: useMemo(() => inventory && planImport(rows, inventory), [rows, inventory]), error };
 }

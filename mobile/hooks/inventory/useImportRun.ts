@@ -23,7 +23,10 @@ export function useImportRun(): ImportRun {
     (session, writes: ItemWrite[]) => {
       controller.current = new AbortController();
       setSavedCount(0);
-      return commitItemWrites(session, writes, { signal: controller.current.signal, onProgress: setSavedCount });
+      return commitItemWrites(session, writes, {
+        signal: controller.current.signal,
+        onProgress: setSavedCount,
+      });
     },
     { hasInlineError: true },
   );

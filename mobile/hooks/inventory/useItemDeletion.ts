@@ -7,7 +7,7 @@ import { requestConfirmation, showToast } from "../useOverlays";
 import { useSessionMutation } from "../useSessionMutation";
 
 export interface DeletionRefusal extends DeletionResult {
- deletedCount: number;
+  deletedCount: number;
 }
 
 export interface ItemDeletion {
@@ -32,7 +32,8 @@ export function useItemDeletion(onDeleted: () => void): ItemDeletion {
   const blockedCount = data?.blockedItemIds.length ?? 0;
   return {
     isPending,
-    refusal: data && blockedCount > 0 ? { ...data, deletedCount: variables.length - blockedCount } : undefined,
+    refusal:
+      data && blockedCount > 0 ? { ...data, deletedCount: variables.length - blockedCount } : undefined,
     dismissRefusal: reset,
     async requestDeletion(items) {
       const isConfirmed = await requestConfirmation({

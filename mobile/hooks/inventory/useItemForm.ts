@@ -1,6 +1,5 @@
 import {
   createItemFormSchema,
-  
   toCalendarDate,
   toItemFormValues,
   type ItemFormOutput,
@@ -14,7 +13,7 @@ import { saveItem, type EditedItem } from "@/services/inventory/itemService";
 import type { PhotoValue } from "@/types/pickedFile";
 import { navigateBack } from "@/utils/navigation";
 
-import {  useSession } from "../useAppContext";
+import { useSession } from "../useAppContext";
 import { useDiscardGuard } from "../useDiscardGuard";
 import { useLanguage } from "../useLanguage";
 import { useSessionMutation } from "../useSessionMutation";
@@ -29,7 +28,7 @@ interface ItemForm {
   submitForm(): void;
   isSaving: boolean;
   /** The failure of the save, or the error code of the hatch date, which cannot take focus to show its own. */
- saveError: Error | string | undefined;
+  saveError: Error | string | undefined;
 }
 
 /** The state of the item editor. Without `current` it creates an item. */
@@ -47,7 +46,12 @@ export function useItemForm(current: EditedItem | undefined): ItemForm {
     defaultValues: toItemFormValues(initialFields, original?.privateNote ?? "", locale),
     resolver(values, context, options) {
       const today = toCalendarDate(Date.now());
-      const schema = createItemFormSchema({ currency: values.currency, locale, today, stored: current?.item });
+      const schema = createItemFormSchema({
+        currency: values.currency,
+        locale,
+        today,
+        stored: current?.item,
+      });
       return zodResolver(schema)(values, context, options);
     },
   });
@@ -59,6 +63,15 @@ export function useItemForm(current: EditedItem | undefined): ItemForm {
     navigateBack();
   }
 
-  const submitForm = handleSubmit((values) => mutate({ itemId, values, photos, original }, { onSuccess: closeEditor }));
-  return { control, photos, setPhotos, submitForm, isSaving: isPending, saveError: error ?? formState.errors.hatchDate?.message };
+  const submitForm = handleSubmit((values) =>
+    mutate({ itemId, values, photos, original }, { onSuccess: closeEditor }),
+  );
+  return {
+    control,
+    photos,
+    setPhotos,
+    submitForm,
+    isSaving: isPending,
+    saveError: error ?? formState.errors.hatchDate?.message,
+  };
 }

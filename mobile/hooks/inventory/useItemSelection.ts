@@ -32,7 +32,9 @@ export function useItemSelection(): ItemSelection {
     itemsById: itemsById ?? NO_ITEMS,
     toggleItem,
     addItems: (items) =>
-      setItemsById((current = NO_ITEMS) => new Map([...current, ...items.map((item) => [item.id, item] as const)])),
+      setItemsById(
+        (current = NO_ITEMS) => new Map([...current, ...items.map((item) => [item.id, item] as const)]),
+      ),
     clearItems: useCallback(() => setItemsById(undefined), []),
   };
 }

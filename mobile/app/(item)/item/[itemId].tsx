@@ -15,5 +15,9 @@ export default function ItemScreen(): ReactElement {
   const profile = useProfile();
   const deletion = useItemDeletion(navigateBack);
   if (!item) return <MissingItemScreen state={{ data: deletion.isPending ? undefined : item, error }} />;
-  return item.ownerId === profile.id ? <OwnItemScreen item={item} deletion={deletion} /> : <ListedItemScreen item={item} />;
+  return item.ownerId === profile.id ? (
+    <OwnItemScreen item={item} deletion={deletion} />
+  ) : (
+    <ListedItemScreen item={item} />
+  );
 }

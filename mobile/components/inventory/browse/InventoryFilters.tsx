@@ -39,7 +39,10 @@ export function InventoryFilters({ filter, onChange }: InventoryFiltersProps): R
       />
       <FilterChip
         title={t("inventory.fields.status")}
-        options={[allOption, ...STATUS_FILTERS.map((value) => ({ value, label: t(`inventory.status.${value}`) }))]}
+        options={[
+          allOption,
+          ...STATUS_FILTERS.map((value) => ({ value, label: t(`inventory.status.${value}`) })),
+        ]}
         value={filter.status}
         onChange={(status) => onChange({ status: status || undefined })}
       />

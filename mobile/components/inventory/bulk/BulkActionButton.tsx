@@ -13,13 +13,22 @@ interface BulkActionButtonProps {
   onPress(): void;
 }
 
-export function BulkActionButton({ icon, label, isDisabled, isLoading, onPress }: BulkActionButtonProps): ReactElement {
+export function BulkActionButton({
+  icon,
+  label,
+  isDisabled,
+  isLoading,
+  onPress,
+}: BulkActionButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={clsx("min-h-14 flex-1 items-center gap-1 rounded-input py-2 active:bg-field", isDisabled && "opacity-40")}
+      className={clsx(
+        "min-h-14 flex-1 items-center gap-1 rounded-input py-2 active:bg-field",
+        isDisabled && "opacity-40",
+      )}
     >
       {isLoading ? <Spinner /> : <Icon icon={icon} color="accent" size={22} />}
       <Text variant="label" className="text-center">

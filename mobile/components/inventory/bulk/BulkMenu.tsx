@@ -33,7 +33,12 @@ export function BulkMenu({ items, onDone }: BulkActionProps): ReactElement {
       title: t("inventory.selection.unlist"),
       onPress: () => setListed.mutate({ items, listed: false }, { onSuccess: onDone }),
     },
-    { icon: Trash, tone: "danger", title: t("common.delete"), onPress: () => deletion.requestDeletion(items) },
+    {
+      icon: Trash,
+      tone: "danger",
+      title: t("common.delete"),
+      onPress: () => deletion.requestDeletion(items),
+    },
   ];
   const offlineState = !isOnline && { isDisabled: true, hint: t("common.offline") };
   return (

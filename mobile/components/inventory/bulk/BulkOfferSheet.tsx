@@ -28,10 +28,19 @@ export function BulkOfferSheet({ items, onDone, onClose }: BulkSheetProps): Reac
       onClose={onClose}
     >
       {availableItems.length < items.length && (
-        <Notice tone="warning" message={t("inventory.selection.unavailableNotice")} className="mx-gutter mb-2" />
+        <Notice
+          tone="warning"
+          message={t("inventory.selection.unavailableNotice")}
+          className="mx-gutter mb-2"
+        />
       )}
       {buyerId && (
-        <OfferSheet otherUserId={buyerId} items={availableItems} onSent={openDeal} onClose={() => setBuyerId(undefined)} />
+        <OfferSheet
+          otherUserId={buyerId}
+          items={availableItems}
+          onSent={openDeal}
+          onClose={() => setBuyerId(undefined)}
+        />
       )}
     </TraderPickerSheet>
   );

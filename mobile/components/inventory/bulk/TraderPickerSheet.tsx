@@ -4,7 +4,17 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar, EmptyState, List, ListRow, LoadableView, NoMatches, SearchField, Sheet, StatusPill } from "@/components/core";
+import {
+  Avatar,
+  EmptyState,
+  List,
+  ListRow,
+  LoadableView,
+  NoMatches,
+  SearchField,
+  Sheet,
+  StatusPill,
+} from "@/components/core";
 import { useRecipients, type Recipient } from "@/hooks/inventory/useRecipients";
 import { useLanguage } from "@/hooks/useLanguage";
 
@@ -18,15 +28,28 @@ interface TraderPickerSheetProps {
 }
 
 /** Chooses one of the user's chat partners, or any trader by name. */
-export function TraderPickerSheet({ title, isDisabled, onPick, onClose, children }: TraderPickerSheetProps): ReactElement {
+export function TraderPickerSheet({
+  title,
+  isDisabled,
+  onPick,
+  onClose,
+  children,
+}: TraderPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [searchText, setSearchText] = useState("");
   const recipients = useRecipients(searchText);
-  const prompt = <EmptyState icon={UserRoundSearch} title={t("newChat.promptTitle")} hint={t("newChat.promptHint")} />;
+  const prompt = (
+    <EmptyState icon={UserRoundSearch} title={t("newChat.promptTitle")} hint={t("newChat.promptHint")} />
+  );
   return (
     <Sheet isOpen layout="list" title={title} onClose={onClose}>
-      <SearchField label={t("newChat.search")} value={searchText} onChange={setSearchText} className="mx-gutter mb-2" />
+      <SearchField
+        label={t("newChat.search")}
+        value={searchText}
+        onChange={setSearchText}
+        className="mx-gutter mb-2"
+      />
       {children}
       <LoadableView state={recipients}>
         {(rows) => (
@@ -40,7 +63,9 @@ export function TraderPickerSheet({ title, isDisabled, onPick, onClose, children
                   leading={<Avatar trader={recipient} />}
                   title={recipient.displayName}
                   hint={getCountryName(recipient.country, language)}
- trailing={recipient.hasChat ? undefined : <StatusPill tone="info" label={t("newChat.title")} />}
+                  trailing={
+                    recipient.hasChat ? undefined : <StatusPill tone="info" label={t("newChat.title")} />
+                  }
                   isDisabled={isDisabled}
                   onPress={() => onPick(recipient)}
                 />

@@ -45,12 +45,23 @@ export function ItemGallery({ item }: { item: InventoryItem }): ReactElement {
       {photos.length > 1 && (
         <View className="pointer-events-none absolute bottom-3 flex-row gap-1.5 self-center rounded-full bg-black/40 p-1.5">
           {photos.map((_url, index) => (
-            <View key={index} className={clsx("h-1.5 rounded-full", index === pageIndex ? "w-4 bg-white" : "w-1.5 bg-white/60")} />
+            <View
+              key={index}
+              className={clsx(
+                "h-1.5 rounded-full",
+                index === pageIndex ? "w-4 bg-white" : "w-1.5 bg-white/60",
+              )}
+            />
           ))}
         </View>
       )}
       {viewedIndex !== undefined && (
-        <PhotoViewer urls={photos} initialIndex={viewedIndex} label={getItemTitle(item)} onClose={() => setViewedIndex(undefined)} />
+        <PhotoViewer
+          urls={photos}
+          initialIndex={viewedIndex}
+          label={getItemTitle(item)}
+          onClose={() => setViewedIndex(undefined)}
+        />
       )}
     </View>
   );

@@ -54,19 +54,28 @@ export function OwnItemScreen({ item, deletion }: OwnItemScreenProps): ReactElem
               className="flex-1"
             />
           )}
-          <Button icon={Pencil} label={t("common.edit")} onPress={() => router.push(`/edit-item/${item.id}`)} className="flex-1" />
+          <Button
+            icon={Pencil}
+            label={t("common.edit")}
+            onPress={() => router.push(`/edit-item/${item.id}`)}
+            className="flex-1"
+          />
         </View>
       }
     >
       {isSold && <Notice message={t("inventory.details.soldNotice")} />}
-      {!isSold && !item.listed && <Notice tone="neutral" icon={EyeOff} message={t("inventory.details.unlistedNotice")} />}
+      {!isSold && !item.listed && (
+        <Notice tone="neutral" icon={EyeOff} message={t("inventory.details.unlistedNotice")} />
+      )}
       <PendingUploads subjectId={item.id} />
       <ItemOverview item={item} />
       {privateNote ? (
         <Notice tone="warning" icon={Lock} title={t("inventory.fields.privateNote")} message={privateNote} />
       ) : null}
       {isSharing && <ShareItemsSheet items={[item]} onDone={stopSharing} onClose={stopSharing} />}
-      {deletion.refusal && <DeletionRefusalSheet refusal={deletion.refusal} onClose={deletion.dismissRefusal} />}
+      {deletion.refusal && (
+        <DeletionRefusalSheet refusal={deletion.refusal} onClose={deletion.dismissRefusal} />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,10 @@ export function HatchDateField({ control }: { control: ItemFormControl }): React
   const [precision, setPrecision] = useState<Precision>(
     PRECISIONS.find((candidate) => DATE_LENGTHS[candidate] === field.value.length) ?? "day",
   );
-  const options = useMemo(() => buildOptions(precision, field.value, language), [precision, field.value, language]);
+  const options = useMemo(
+    () => buildOptions(precision, field.value, language),
+    [precision, field.value, language],
+  );
 
   function chooseDate(date: string): void {
     setChosenDate(date);
@@ -56,7 +59,11 @@ export function HatchDateField({ control }: { control: ItemFormControl }): React
   };
   return (
     <View className="gap-1">
-      {precision === "day" ? <DateField {...inputProps} /> : <SelectField options={options} {...inputProps} />}
+      {precision === "day" ? (
+        <DateField {...inputProps} />
+      ) : (
+        <SelectField options={options} {...inputProps} />
+      )}
       <View className="flex-row flex-wrap items-center gap-x-2">
         {PRECISIONS.map((candidate) => (
           <Chip

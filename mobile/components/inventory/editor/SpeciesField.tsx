@@ -31,7 +31,13 @@ export function SpeciesField({ control }: { control: ItemFormControl }): ReactEl
         <View className="-mx-gutter">
           <ChipRow>
             {suggestions.map((name) => (
-              <Chip key={name} role="button" label={name} isSelected={false} onPress={() => field.onChange(name)} />
+              <Chip
+                key={name}
+                role="button"
+                label={name}
+                isSelected={false}
+                onPress={() => field.onChange(name)}
+              />
             ))}
           </ChipRow>
         </View>

@@ -34,7 +34,12 @@ export function ChooseSheetScreen({ isLoading, error, onChoose }: ChooseSheetScr
         <Text variant="caption" color="muted" className="text-center">
           {t("inventory.import.limits", limits)}
         </Text>
-        <Button label={t("inventory.import.choose")} isLoading={isLoading} onPress={onChoose} className="mt-1 min-w-48" />
+        <Button
+          label={t("inventory.import.choose")}
+          isLoading={isLoading}
+          onPress={onChoose}
+          className="mt-1 min-w-48"
+        />
       </View>
       <ErrorNotice error={error} />
       {ASSURANCES.map(({ name, icon }) => (

@@ -22,7 +22,9 @@ export function ColumnRow({ column, parsed }: { column: SheetColumn; parsed: Par
         ...fields.map((field) => ({ value: field, label: t(`inventory.fields.${field}`) })),
       ]}
       value={column.field ?? ""}
-      onChange={(field) => parsed.changeOptions({ mapping: assignColumn(parsed.options.mapping ?? {}, index, field || null) })}
+      onChange={(field) =>
+        parsed.changeOptions({ mapping: assignColumn(parsed.options.mapping ?? {}, index, field || null) })
+      }
       className="mx-gutter py-2"
     />
   );

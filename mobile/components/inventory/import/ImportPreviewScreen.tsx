@@ -25,7 +25,9 @@ export function ImportPreviewScreen({ fileName, parsed, run }: ImportPreviewScre
 
   function getSubmitLabel(): string {
     if (needsDateOrder) return t("inventory.import.answerFirst");
-    return writes.length > 0 ? t("inventory.import.submit", { count: writes.length }) : t("inventory.import.nothing");
+    return writes.length > 0
+      ? t("inventory.import.submit", { count: writes.length })
+      : t("inventory.import.nothing");
   }
 
   return (

@@ -25,7 +25,11 @@ export function ImportProgressScreen({ run }: { run: ImportRun }): ReactElement 
       }
     >
       <View className="items-center gap-3 px-3 py-14">
-        <IconDisc icon={isFinished ? CircleCheck : CloudUpload} tone={isFinished ? "success" : "accent"} size={80} />
+        <IconDisc
+          icon={isFinished ? CircleCheck : CloudUpload}
+          tone={isFinished ? "success" : "accent"}
+          size={80}
+        />
         <Text role="heading" variant="title" className="text-center">
           {title}
         </Text>
@@ -38,7 +42,10 @@ export function ImportProgressScreen({ run }: { run: ImportRun }): ReactElement 
             aria-valuenow={savedCount}
             className="h-2 w-full overflow-hidden rounded-full bg-line"
           >
-            <View className="h-full rounded-full bg-primary" style={{ width: `${(100 * savedCount) / totalCount}%` }} />
+            <View
+              className="h-full rounded-full bg-primary"
+              style={{ width: `${(100 * savedCount) / totalCount}%` }}
+            />
           </View>
         )}
         <Text variant="strong" color="secondary" aria-live="polite">

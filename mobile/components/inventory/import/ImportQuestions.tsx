@@ -13,8 +13,11 @@ import { formatCalendarDate } from "@/utils/dateFormat";
 export function ImportQuestions({ parsed }: { parsed: ParsedSheet }): ReactElement {
   const { t } = useTranslation();
   const { sheet, options, changeOptions } = parsed;
-  const needsSpecies = options.defaultSpecies !== undefined || sheet.problems.some(({ code }) => code === "missingSpecies");
-  const hasKnownHeader = sheet.columns.some(({ index, field }) => field && options.mapping?.[index] === undefined);
+  const needsSpecies =
+    options.defaultSpecies !== undefined || sheet.problems.some(({ code }) => code === "missingSpecies");
+  const hasKnownHeader = sheet.columns.some(
+    ({ index, field }) => field && options.mapping?.[index] === undefined,
+  );
   return (
     <>
       {sheet.dateQuestion && (

@@ -27,7 +27,8 @@ export function PlannedItemRow({ row: { item, rowNumber, outcome } }: { row: Pla
     item.sex !== "unknown" && t(`inventory.sex.${item.sex}`),
     item.hatchDate && formatCalendarDate(item.hatchDate, language),
   ];
-  const state = item.quantity === 0 ? t("inventory.status.sold") : !item.listed && t("inventory.status.unlisted");
+  const state =
+    item.quantity === 0 ? t("inventory.status.sold") : !item.listed && t("inventory.status.unlisted");
   return (
     <View testID="import-row" className="mx-gutter gap-0.5 border-b border-field py-3">
       <View className="flex-row items-start gap-2">
