@@ -13,7 +13,12 @@ export function ChatTitle({ conversationId }: { conversationId: string }): React
   const { t } = useTranslation();
   const profile = useProfile();
   const otherMember = useOtherMember(conversationId);
-  if (!otherMember) return <View className="flex-1" />;
+  if (!otherMember)
+    return (
+      <Text role="heading" variant="title" className="flex-1">
+        {t("chat.title")}
+      </Text>
+    );
   return (
     <Pressable
       role="button"

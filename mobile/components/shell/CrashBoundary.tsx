@@ -17,7 +17,7 @@ function CrashScreen({ error, onRetry }: { error: Error; onRetry(): void }): Rea
         hint={t("shell.crash.hint")}
         action={{ label: t("common.retry"), onPress: onRetry }}
       />
-      <Notice tone="neutral" message={error.message} />
+      <Notice tone="neutral" title={t("shell.crash.details")} message={error.message} />
     </ScrollView>
   );
 }

@@ -4,12 +4,14 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, type ReactElement } from "react";
 
+import { ProfileUnavailableScreen } from "@/components/auth/ProfileUnavailableScreen";
 import { OverlayHost } from "@/components/core";
 import { i18n } from "@/config/i18n";
 import { ProfileContext, SessionContext } from "@/context/AccountContext";
 import { useAccountState } from "@/hooks/account/useAccountState";
 import { useNotificationBanners } from "@/hooks/account/useNotificationBanners";
 import { useSessionQueryClient } from "@/hooks/account/useSessionQueryClient";
+import type { AccountState } from "@/services/account/accountStore";
 
 import { GroupStack } from "./GroupStack";
 
@@ -20,7 +22,27 @@ function NotificationBanners(): null {
   return null;
 }
 
-/** Provides the account to every route, and allows only the routes that fit its state. */
+/** Allows only the routes that fit the account's status. */
+function AccountRoutes({ status }: Pick<AccountState, "status">): ReactElement {
+  if (status === "profileUnavailable") return <ProfileUnavailableScreen />;
+  return (
+    <GroupStack>
+      <Stack.Protected guard={status === "ready"}>
+        {SIGNED_IN_GROUPS.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={status === "needsProfile"}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === "signedOut"}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </GroupStack>
+  );
+}
+
+/** Provides the account to every route. */
 export function RootNavigator(): ReactElement | null {
   const account = useAccountState();
   const session = "session" in account ? account.session : undefined;
@@ -43,19 +65,7 @@ export function RootNavigator(): ReactElement | null {
       <SessionContext value={session}>
         <ProfileContext value={profile}>
           <StatusBar style="auto" />
-          <GroupStack>
-            <Stack.Protected guard={account.status === "ready"}>
-              {SIGNED_IN_GROUPS.map((name) => (
-                <Stack.Screen key={name} name={name} />
-              ))}
-            </Stack.Protected>
-            <Stack.Protected guard={account.status === "needsProfile"}>
-              <Stack.Screen name="welcome" />
-            </Stack.Protected>
-            <Stack.Protected guard={account.status === "signedOut"}>
-              <Stack.Screen name="(auth)" />
-            </Stack.Protected>
-          </GroupStack>
+          <AccountRoutes status={account.status} />
           {profile && <NotificationBanners />}
           <OverlayHost />
         </ProfileContext>

@@ -14,7 +14,7 @@ import type { Loadable } from "@/types/loadable";
 
 import { useProfile } from "../useAppContext";
 import { useDebouncedValue } from "../useDebouncedValue";
-import { useLocalQuery } from "../useLocalQuery";
+import { useLocalQuery, useMirrorStatus } from "../useLocalQuery";
 import { useUsualCurrency } from "./useInventory";
 
 const PARSE_DEBOUNCE_MS = 250;
@@ -48,5 +48,8 @@ export function useImportPlan(rows: SheetRow[]): Loadable<PlannedRow[]> {
   const { data: inventory, error } = useLocalQuery(queryKey, loadStoredInventory, {
     structuralSharing: false,
   });
-  return { data: useMemo(() => inventory && planImport(rows, inventory), [rows, inventory]), error };
+  const plan = useMemo(() => inventory && planImport(rows, inventory), [rows, inventory]);
+  const itemsError = useMirrorStatus(INVENTORY)?.error;
+  const notesError = useMirrorStatus(ITEM_NOTES)?.error;
+  return { data: plan, error: error ?? itemsError ?? notesError };
 }

@@ -15,9 +15,10 @@ export function useItem(itemId: string): Loadable<InventoryItem | null> {
   return { data: data?.isDeleted ? null : data, error };
 }
 
-/** Returns the owner's private note, which is empty when there is none and undefined while it loads. */
-export function usePrivateNote(itemId: string): string | undefined {
-  const { data: note } = useLocalDocument(ITEM_NOTES, itemId);
-  const isMirrored = useMirrorStatus(ITEM_NOTES)?.phase === "complete";
-  return note === null && isMirrored ? "" : note?.text;
+/** Returns the owner's private note, which is empty when there is none. */
+export function usePrivateNote(itemId: string): Loadable<string> {
+  const { data: note, error } = useLocalDocument(ITEM_NOTES, itemId);
+  const mirror = useMirrorStatus(ITEM_NOTES);
+  const hasNoNote = note === null && mirror?.phase === "complete";
+  return { data: hasNoNote ? "" : note?.text, error: error ?? mirror?.error };
 }

@@ -9,10 +9,10 @@ import { useProfile } from "@/hooks/useAppContext";
 export default function EditItemScreen(): ReactElement {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const { data: item, error } = useItem(itemId);
-  const privateNote = usePrivateNote(itemId);
+  const { data: privateNote, error: noteError } = usePrivateNote(itemId);
   const profile = useProfile();
   if (!item) return <MissingItemScreen state={{ data: item, error }} />;
   if (item.ownerId !== profile.id) return <Redirect href={`/item/${itemId}`} />;
-  if (privateNote === undefined) return <MissingItemScreen state={{ data: undefined }} />;
+  if (privateNote === undefined) return <MissingItemScreen state={{ data: undefined, error: noteError }} />;
   return <ItemEditorScreen current={{ item, privateNote }} />;
 }

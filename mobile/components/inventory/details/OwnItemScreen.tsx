@@ -28,7 +28,7 @@ interface OwnItemScreenProps {
 export function OwnItemScreen({ item, deletion }: OwnItemScreenProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const privateNote = usePrivateNote(item.id);
+  const { data: privateNote } = usePrivateNote(item.id);
   const [isSharing, setIsSharing] = useState(false);
   const stopSharing = (): void => setIsSharing(false);
   const isSold = item.status === "sold";
