@@ -132,3 +132,16 @@ test("the sign-in and welcome screens are accessible", async ({ page }) => {
   await signUp(page, `${randomUUID()}@hatchport.test`);
   await auditScreen("/welcome", getButton(page, "Start trading"));
 });
+
+test("a dialog above a sheet is accessible, and so is the sheet afterwards", async ({ createTrader }) => {
+  const { page } = await createTrader();
+  await getButton(page, "Settings").click();
+  await page.getByRole("button", { name: "Edit profile" }).click();
+  const sheet = page.getByRole("dialog", { name: "Edit profile" });
+  await sheet.getByRole("textbox", { name: "Display name" }).fill("Another name");
+
+  await getButton(page, "Close").click();
+  await auditScreen("the dialog", page.getByRole("dialog", { name: "Discard changes?" }));
+  await getButton(page, "Keep editing").click();
+  await auditScreen("the sheet", sheet);
+});
