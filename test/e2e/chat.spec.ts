@@ -212,3 +212,32 @@ test("the chat list marks a chat with a message that was not sent", async ({ cre
 
   await expect(page.getByTestId("chat-row")).toContainText("Not sent");
 });
+
+test("the chat list marks a chat with a message that is queued offline", async ({ createTrader }) => {
+  const sender = await createTrader();
+  const { page } = sender;
+  await openChat(sender, await createAccount());
+  await sendText(page, "Hello");
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByTestId("chat-row").click();
+
+  await page.context().setOffline(true);
+  await sendText(page, "Are you there?");
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByTestId("chat-row")).toContainText("Queued");
+});
+
+test("a message that was not sent is deleted only after a confirmation", async ({ createTrader }) => {
+  const [sender, blocker] = await Promise.all([createTrader(), createAccount()]);
+  const { page } = sender;
+  await openChat(sender, blocker);
+  await getBlockRef(blocker.id, sender.id).set({});
+  await sendText(page, "Hello");
+
+  await page.getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByTestId("message-text")).toHaveText("Hello");
+  await page.getByTestId("dialog").getByRole("button", { name: "Delete" }).click();
+
+  await expect(page.getByTestId("message-text")).toHaveCount(0);
+});

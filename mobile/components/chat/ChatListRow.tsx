@@ -1,29 +1,36 @@
 import { getOtherMemberId } from "@hatchport/domain";
 import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Avatar, Icon, Text } from "@/components/core";
-import { useChatPreview, useHasFailedMessage } from "@/hooks/chat/useChatPreview";
+import { useChatPreview, useUnsentStatus } from "@/hooks/chat/useChatPreview";
 import type { ChatSummary } from "@/hooks/chat/useConversations";
 import { useProfile } from "@/hooks/useAppContext";
 import { formatRecentInstant } from "@/utils/dateFormat";
 import { getTraderName } from "@/utils/traderName";
 
 const MAX_BADGE_COUNT = 99;
+const UNSENT_APPEARANCES = {
+  failed: { icon: CircleAlert, color: "danger" },
+  queued: { icon: Clock, color: "muted" },
+} as const;
 
 function PreviewLine({ chat }: { chat: ChatSummary }): ReactElement {
   const { t } = useTranslation();
   const previewText = useChatPreview(chat);
   const isUnread = chat.unreadCount > 0;
-  if (useHasFailedMessage(chat.id) && !isUnread) {
+  const unsentStatus = useUnsentStatus(chat.id);
+  if (unsentStatus && !isUnread) {
+    const { icon, color } = UNSENT_APPEARANCES[unsentStatus];
     return (
       <View className="flex-1 flex-row items-center gap-1">
-        <Icon icon={CircleAlert} color="danger" size={16} />
-        <Text variant="detail" color="danger">
-          {t("chat.status.failed")}
+        <Icon icon={icon} color={color} size={16} />
+        <Text variant="detail" color={color}>
+          {t(`chat.status.${unsentStatus}`)}
         </Text>
       </View>
     );

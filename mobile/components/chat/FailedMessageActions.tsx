@@ -5,19 +5,31 @@ import { View } from "react-native";
 
 import { InlineAction, Text } from "@/components/core";
 import { useDiscardMessage, useRateLimitMinutes, useRetryMessage } from "@/hooks/chat/useOutbox";
+import { requestConfirmation } from "@/hooks/useOverlays";
 
 export function FailedMessageActions({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
   const retry = useRetryMessage();
   const discard = useDiscardMessage();
   const minutes = useRateLimitMinutes(message.conversationId);
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("chat.discard.title"),
+      message: t("chat.discard.message"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) discard.mutate(message);
+  }
+
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4 py-2">
       <Text variant="caption" color="danger" className="text-right">
         {minutes > 0 ? t("errors.rateLimited", { minutes }) : t("chat.status.failed")}
       </Text>
       <InlineAction label={t("common.retry")} onPress={() => retry.mutate(message)} />
-      <InlineAction label={t("common.delete")} color="secondary" onPress={() => discard.mutate(message)} />
+      <InlineAction label={t("common.delete")} color="secondary" onPress={confirmDiscard} />
     </View>
   );
 }

@@ -53,8 +53,13 @@ export function useChatPreview(chat: ChatSummary): string {
   return isOwn ? t("chat.preview.own", { text }) : text;
 }
 
-export function useHasFailedMessage(conversationId: string): boolean {
-  return useStore(useSession().outbox.state, ({ messages }) =>
-    messages.some((message) => message.conversationId === conversationId && message.status === "failed"),
-  );
+/** Returns the status of a chat's unsent messages. Online, a message is queued too briefly to report. */
+export function useUnsentStatus(conversationId: string): "failed" | "queued" | undefined {
+  const isOnline = useIsOnline();
+  return useStore(useSession().outbox.state, ({ messages }) => {
+    const unsentMessages = messages.filter((message) => message.conversationId === conversationId);
+    if (unsentMessages.some((message) => message.status === "failed")) return "failed";
+    if (!isOnline && unsentMessages.some((message) => message.status === "queued")) return "queued";
+    return undefined;
+  });
 }
