@@ -97,6 +97,7 @@ test("selected animals are repriced, shared with a buyer and hidden again", asyn
   await startBulkAction("Reprice");
   await page.getByRole("radio", { name: "Discount" }).click();
   await page.getByRole("textbox", { name: "Discount in %" }).fill("10");
+  await expect(page.getByRole("dialog")).toContainText("250.00 EUR→ 225.00 EUR");
   await getButton(page, "Save").click();
   await expect(getItemCards(page)).toContainText(["225.00 EUR", "225.00 EUR"]);
 
@@ -138,4 +139,27 @@ test.describe("a description in another language", () => {
 
     await expect(page.getByTestId("item-description")).toHaveText("She weighs 700 g.");
   });
+});
+
+test("filters that match no animal are cleared with one tap", async ({ createTrader }) => {
+  const { id, page } = await createTrader();
+  await createItem(id, { sex: "female" });
+  await openInventory(page);
+  await getItemCards(page).waitFor();
+  await getButton(page, "Sex").click();
+  await page.getByRole("radio", { name: "Male", exact: true }).click();
+
+  await getButton(page, "Clear filters").click();
+
+  await expect(getItemCards(page)).toHaveCount(1);
+});
+
+test("Settings leads to the trader's public page, without unlisted animals", async ({ createTrader }) => {
+  const { id, page } = await createTrader();
+  await Promise.all([createItem(id, { morph: "Mojave" }), createItem(id, { listed: false })]);
+
+  await getButton(page, "Settings").click();
+  await getButton(page, "Your public page").click();
+
+  await expect(getItemCards(page)).toHaveText([/Mojave/]);
 });

@@ -5,10 +5,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FloatingButton, IconButton, NoMatches, SearchField } from "@/components/core";
+import { FloatingButton, IconButton, SearchField } from "@/components/core";
 import { EmptyInventory } from "@/components/inventory/browse/EmptyInventory";
 import { InventoryFilters } from "@/components/inventory/browse/InventoryFilters";
 import { InventoryMenu } from "@/components/inventory/browse/InventoryMenu";
+import { NoMatchingItems } from "@/components/inventory/browse/NoMatchingItems";
 import { SelectionBar } from "@/components/inventory/bulk/SelectionBar";
 import { ItemGrid } from "@/components/inventory/ItemGrid";
 import { useInventory, useIsInventoryEmpty } from "@/hooks/inventory/useInventory";
@@ -50,7 +51,13 @@ export default function InventoryScreen(): ReactElement {
         selectedItems={selection.isActive ? selection.itemsById : undefined}
         onPress={selection.isActive ? selection.toggleItem : undefined}
         onLongPress={selection.toggleItem}
-        emptyState={isEmpty ? <EmptyInventory addAction={addAction} /> : <NoMatches />}
+        emptyState={
+          isEmpty ? (
+            <EmptyInventory addAction={addAction} />
+          ) : (
+            <NoMatchingItems filter={filter} onChange={setFilter} />
+          )
+        }
       />
       {selection.isActive && <SelectionBar selection={selection} filter={filter} />}
       {!selection.isActive && !isEmpty && <FloatingButton {...addAction} />}

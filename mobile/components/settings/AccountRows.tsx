@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import LogOut from "lucide-react-native/icons/log-out";
+import Store from "lucide-react-native/icons/store";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,10 +9,12 @@ import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "@/components/core";
 import { useSignOut } from "@/hooks/account/useAuthActions";
 import { useUnsentMessageCount } from "@/hooks/chat/useOutbox";
+import { useProfile } from "@/hooks/useAppContext";
 import { requestConfirmation } from "@/hooks/useOverlays";
 
 export function AccountRows(): ReactElement {
   const { t } = useTranslation();
+  const profile = useProfile();
   const signOut = useSignOut();
   const unsentCount = useUnsentMessageCount();
 
@@ -30,6 +33,11 @@ export function AccountRows(): ReactElement {
 
   return (
     <Card>
+      <ListRow
+        icon={Store}
+        title={t("profile.publicPage")}
+        onPress={() => router.push(`/trader/${profile.id}`)}
+      />
       <ListRow icon={Ban} title={t("blocking.listTitle")} onPress={() => router.push("/blocked-users")} />
       <ListRow icon={LogOut} title={t("settings.signOut.action")} trailing={null} onPress={confirmSignOut} />
       <ListRow

@@ -1,28 +1,20 @@
-import {
-  AppError,
-  getItemTitle,
-  getRepricedFields,
-  parsePriceChange,
-  type PriceChangeInput,
-} from "@hatchport/domain";
+import { AppError, parsePriceChange, type PriceChangeInput } from "@hatchport/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Chip, DetailPanel, DetailRow, ErrorNotice, Sheet, TextField } from "@/components/core";
+import { Button, Chip, ErrorNotice, Sheet, TextField } from "@/components/core";
 import { AmountField, CurrencyField } from "@/components/money";
 import { useRepriceItems } from "@/hooks/inventory/useItemActions";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import type { BulkSheetProps } from "./bulkActionProps";
+import { RepricePreview } from "./RepricePreview";
 
 const MODES = ["price", "discount"] as const;
-const PREVIEW_COUNT = 3;
 
 export function RepriceSheet({ items, onDone, onClose }: BulkSheetProps): ReactElement {
   const { t } = useTranslation();
-  const formatMoney = useMoneyFormat();
   const reprice = useRepriceItems();
   const [input, setInput] = useState<PriceChangeInput>({
     mode: "price",
@@ -86,15 +78,7 @@ export function RepriceSheet({ items, onDone, onClose }: BulkSheetProps): ReactE
       ) : (
         <TextField label={t("inventory.reprice.percent")} inputMode="decimal" {...textProps} />
       )}
-      {change && (
-        <DetailPanel>
-          {items.slice(0, PREVIEW_COUNT).map((item) => {
-            const { priceMinor, currency } = getRepricedFields(item, change);
-            const price = priceMinor > 0 ? formatMoney(priceMinor, currency) : t("inventory.noPrice");
-            return <DetailRow key={item.id} label={getItemTitle(item)} value={price} />;
-          })}
-        </DetailPanel>
-      )}
+      {change && <RepricePreview items={items} change={change} />}
       <ErrorNotice error={reprice.error} />
     </Sheet>
   );
