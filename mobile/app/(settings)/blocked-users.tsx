@@ -1,6 +1,7 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { EmptyState, List, LoadableView, Screen } from "@/components/core";
 import { BlockedUserRow } from "@/components/settings/BlockedUserRow";
@@ -15,7 +16,11 @@ export default function BlockedUsersScreen(): ReactElement {
         {(rows) => (
           <List
             data={rows}
-            renderItem={({ item }) => <BlockedUserRow userId={item.id} />}
+            renderItem={({ item }) => (
+              <View className="px-1">
+                <BlockedUserRow userId={item.id} />
+              </View>
+            )}
             ListEmptyComponent={
               <EmptyState
                 icon={ShieldCheck}

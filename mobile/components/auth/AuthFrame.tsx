@@ -9,11 +9,11 @@ import { BrandGradient } from "@/components/shell/BrandGradient";
 import { useOscillation } from "@/hooks/useOscillation";
 
 const CIRCLES = [
-  { size: 180, left: -60, top: 30, durationMs: 7000 },
-  { size: 90, left: 270, top: 70, durationMs: 5200 },
-  { size: 44, left: 40, top: 250, durationMs: 4100 },
-  { size: 220, left: 290, top: 220, durationMs: 8300 },
-];
+  { size: 180, left: "-17%", top: 30, durationMs: 7000 },
+  { size: 90, left: "75%", top: 70, durationMs: 5200 },
+  { size: 44, left: "11%", top: 250, durationMs: 4100 },
+  { size: 220, left: "80%", top: 220, durationMs: 8300 },
+] as const;
 
 /** The drawing's toes hang 20 points over the edge of the sheet. */
 const GECKO_STYLE = { width: 260, height: 160, marginBottom: -20, zIndex: 1, alignSelf: "center" } as const;

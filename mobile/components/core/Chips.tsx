@@ -1,7 +1,9 @@
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+
+import { MAX_COLUMN_WIDTH } from "@/constants/tokens";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -48,8 +50,10 @@ export function Chip({
   );
 }
 
-/** A row of chips that scrolls sideways, from edge to edge. */
+/** A row of chips that scrolls sideways, from edge to edge. In a wide window it wraps, for a mouse. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  const isWideWindow = useWindowDimensions().width > MAX_COLUMN_WIDTH;
+  if (isWideWindow) return <View className="flex-row flex-wrap gap-x-2 px-gutter">{children}</View>;
   return (
     <View>
       <ScrollView

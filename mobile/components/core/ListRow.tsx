@@ -33,11 +33,12 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactElement {
+  const titleColor = tone === "danger" ? "danger" : "ink";
   const content = (
     <>
-      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+      {leading ?? (icon && <IconDisc icon={icon} tone={isDisabled ? "neutral" : tone} />)}
       <View className="flex-1">
-        <Text variant="strong" color={tone === "danger" ? "danger" : "ink"}>
+        <Text variant="strong" color={isDisabled ? "muted" : titleColor}>
           {title}
         </Text>
         {hint ? (
@@ -55,7 +56,7 @@ export function ListRow({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx(ROW_CLASS, "active:bg-field", isDisabled && "opacity-50")}
+      className={clsx(ROW_CLASS, "active:bg-field", isDisabled && "opacity-80")}
     >
       {content}
     </Pressable>
