@@ -5,35 +5,15 @@ import {
   type Message,
   type MessageContent,
 } from "@hatchport/domain";
-import {
-  doc,
-  getDocFromServer,
-  serverTimestamp,
-  setDoc,
-  type DocumentReference,
-  type FirestoreError,
-} from "firebase/firestore";
 import { createStore } from "zustand/vanilla";
 
 import type { SessionDependencies } from "../session";
 import type { LocalCollection } from "../storage/localStore";
 import { retryWithBackoff } from "../sync/backoff";
 import type { Unsubscribe } from "../sync/listen";
+import { writeMessage } from "./writeMessage";
 
 const OUTBOX: LocalCollection<Message> = { name: "outbox", getSortKey: (message) => message.sentAt };
-
-function isRefusal(error: unknown): boolean {
-  return ["permission-denied", "invalid-argument"].includes((error as FirestoreError).code);
-}
-
-async function existsOnServer(messageRef: DocumentReference): Promise<boolean> {
-  try {
-    return (await getDocFromServer(messageRef)).exists();
-  } catch (error) {
-    if (isRefusal(error)) return false;
-    throw error;
-  }
-}
 
 /** Stores each outgoing message in SQLite, then sends it. Each conversation is sent in order, on its own. */
 export class Outbox {
@@ -125,15 +105,7 @@ export class Outbox {
   }
 
   private async deliverMessage(message: Message): Promise<void> {
-    const { id, ...fields } = message;
-    const messageRef = doc(this.session.firestore, "conversations", message.conversationId, "messages", id);
-    try {
-      await setDoc(messageRef, { ...fields, status: "sent", sentAt: serverTimestamp() });
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      // The rules refuse an overwrite, so a refusal can mean that an earlier attempt arrived.
-      if (!(await existsOnServer(messageRef))) return this.saveMessage({ ...message, status: "failed" });
-    }
-    await this.removeMessage(id);
+    if (await writeMessage(this.session.firestore, message)) await this.removeMessage(message.id);
+    else await this.saveMessage({ ...message, status: "failed" });
   }
 }
