@@ -11,12 +11,13 @@ import { expect, test } from "./fixtures";
 import { chooseFiles, getButton, getItemCards, openInventory } from "./inventoryPages";
 import { auditScreen } from "./screenAudit";
 
+const LISTEN_CHANNEL_URL = /Firestore\/Listen\/channel/;
 const ALL_READS = /addTarget/;
 const ALL_QUERIES = /structuredQuery/;
 
 /** Moves the page's Firestore reads that match `targetPattern` to a path that no security rule allows. */
 async function denyReads(page: Page, targetPattern: RegExp) {
-  await page.route(/Firestore\/Listen\/channel/, (route) => {
+  await page.route(LISTEN_CHANNEL_URL, (route) => {
     const fields = new URLSearchParams(route.request().postData() ?? "");
     const targets = [...fields].filter(([, value]) => targetPattern.test(value));
     if (targets.length === 0) return route.continue();
@@ -79,6 +80,19 @@ test("the editor reports a failed read of the private note, and opens once it su
   await page.unrouteAll();
 
   await expect(page.getByRole("textbox", { name: "Species" })).toHaveValue("Ball Python");
+});
+
+test("a read that the server never answers is reported as slow", async ({ page }) => {
+  await signIn(page, account);
+  await page.getByText("No conversations yet").waitFor();
+  await page.route(LISTEN_CHANNEL_URL, () => {});
+  await page.clock.install();
+  await page.goto("/item/unknown");
+  await auditScreen("the loading item", page.getByRole("progressbar"));
+
+  await page.clock.fastForward("00:10");
+
+  await expect(page.getByText("This is taking longer than usual")).toBeVisible();
 });
 
 test.describe("without a readable profile", () => {

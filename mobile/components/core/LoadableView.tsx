@@ -9,6 +9,7 @@ import type { Loadable } from "@/types/loadable";
 import { EmptyState } from "./EmptyState";
 import { Notice } from "./Notice";
 import { ListSkeleton } from "./Skeleton";
+import { SlowLoadNotice } from "./SlowLoadNotice";
 
 interface LoadableViewProps<Data> {
   state: Loadable<Data>;
@@ -57,5 +58,10 @@ export function LoadableView<Data>({
       />
     );
   }
-  return skeleton ?? <ListSkeleton />;
+  return (
+    <>
+      <SlowLoadNotice />
+      {skeleton ?? <ListSkeleton />}
+    </>
+  );
 }

@@ -11,15 +11,22 @@ interface MissingScreenProps {
   screenTitle: string;
   state: Loadable<unknown>;
   skeleton?: ReactElement;
+  offlineTitle?: string;
   /** Shown once `state` has loaded without a document. */
   notFound: { icon: LucideIcon; title: string; hint: string };
 }
 
 /** Replaces the screen of a document that is loading, unreachable or does not exist. */
-export function MissingScreen({ screenTitle, state, skeleton, notFound }: MissingScreenProps): ReactElement {
+export function MissingScreen({
+  screenTitle,
+  state,
+  skeleton,
+  offlineTitle,
+  notFound,
+}: MissingScreenProps): ReactElement {
   return (
     <Screen title={screenTitle} layout="list">
-      <LoadableView state={state} skeleton={skeleton}>
+      <LoadableView state={state} skeleton={skeleton} offlineTitle={offlineTitle}>
         {() => <EmptyState tone="neutral" {...notFound} />}
       </LoadableView>
     </Screen>
