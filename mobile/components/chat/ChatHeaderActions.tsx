@@ -49,7 +49,7 @@ export function ChatHeaderActions({ conversationId }: { conversationId: string }
         label={t("chat.deals")}
         onPress={() => router.push(`/chat-deals/${conversationId}`)}
       />
-      {otherMember && !otherMember.isDeleted && (
+      {otherMember !== null && !otherMember?.isDeleted && (
         <IconButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
       )}
       <MenuSheet

@@ -13,7 +13,8 @@ export function ChatTitle({ conversationId }: { conversationId: string }): React
   const { t } = useTranslation();
   const profile = useProfile();
   const otherMember = useOtherMember(conversationId);
-  if (!otherMember)
+  if (otherMember === undefined) return <View className="flex-1" />;
+  if (otherMember === null)
     return (
       <Text role="heading" variant="title" className="flex-1">
         {t("chat.title")}

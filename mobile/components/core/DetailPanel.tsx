@@ -10,11 +10,11 @@ export function DetailPanel({ children }: { children: ReactNode }): ReactElement
 
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View className="flex-row justify-between gap-4">
-      <Text variant="detail" color="muted" className="max-w-[55%]">
+    <View className="flex-row flex-wrap justify-between gap-x-4">
+      <Text variant="detail" color="muted">
         {label}
       </Text>
-      <Text variant="strong" className="flex-1 text-right">
+      <Text variant="strong" className="max-w-full grow text-right">
         {value}
       </Text>
     </View>

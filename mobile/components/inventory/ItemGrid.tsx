@@ -72,6 +72,8 @@ export function ItemGrid({
       <List
         ref={listRef}
         data={rows}
+        // Without cards, a keyboard has nothing else to focus in order to scroll.
+        tabIndex={rows.length === 0 ? 0 : undefined}
         extraData={selectedItems}
         renderItem={({ item: row }) => (
           <View className="flex-row">

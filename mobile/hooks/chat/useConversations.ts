@@ -39,8 +39,11 @@ export function useUnreadChatCount(): number {
   );
 }
 
-/** Returns the other member's name and country. It does not change when a message arrives. */
-export function useOtherMember(conversationId: string): TraderSummary | undefined {
+/**
+ * Returns the other member's name and country, or null while the conversation is not stored.
+ * It does not change when a message arrives.
+ */
+export function useOtherMember(conversationId: string): TraderSummary | null | undefined {
   const { data } = useLocalQuery(
     { collections: [CONVERSATIONS], key: ["otherMember", conversationId] },
     async ({ store, userId }) => {
@@ -48,7 +51,7 @@ export function useOtherMember(conversationId: string): TraderSummary | undefine
       return conversation?.members[getOtherMemberId(conversationId, userId)] ?? null;
     },
   );
-  return data ?? undefined;
+  return data;
 }
 
 /** Navigates to the chat with a user, creating the conversation if needed. */

@@ -41,7 +41,7 @@ export function ItemOverview({ item }: { item: InventoryItem }): ReactElement {
       <View className="gap-1">
         <Title maxLargeLength={56}>{title}</Title>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text variant="heading" color="accent">
+          <Text variant="heading" color={item.priceMinor > 0 ? "accent" : "muted"}>
             {price}
             {unitText && <Text variant="caption" color="muted">{` ${unitText}`}</Text>}
           </Text>
