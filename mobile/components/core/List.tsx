@@ -1,11 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
+import { Platform } from "react-native";
 
 import { ListCell } from "./ListCell";
 
 /** FlashList would otherwise keep the scroll position when a row moves to the top, and so hide that row. */
 const POSITION_OPTIONS = { disabled: true };
+/** In a browser, `on-drag` would blur the search field on every scroll event. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
 function getRowId(row: { id: string }): string {
   return row.id;
@@ -22,6 +25,7 @@ export function List<Row extends { id: string }>(
       CellRendererComponent={ListCell}
       keyExtractor={getRowId}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       {...props}
       onEndReached={onEndReached}

@@ -25,6 +25,9 @@ export function TextField({
     <FieldFrame label={label} hint={hint} error={error} className={className}>
       <View className={getFieldBoxClass(Boolean(error), isFocused)}>
         <TextInput
+          // iOS scrolls a form to its focused multiline input only if that input does not scroll itself.
+          scrollEnabled={false}
+
           aria-label={label}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={clsx("px-4 py-3", inputProps.multiline && "min-h-24")}
