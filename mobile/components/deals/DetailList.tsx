@@ -12,12 +12,15 @@ const MAX_INLINE_LENGTH = 17;
 
 /** A panel of labelled values, with prose in the reader's language. */
 export function DetailList({ details }: { details: DealDetail[] }): ReactElement | null {
-  const translation = useDealTranslation(details.filter((detail) => detail.isTranslatable).map((detail) => detail.value));
+  const translation = useDealTranslation(
+    details.filter((detail) => detail.isTranslatable).map((detail) => detail.value),
+  );
   if (details.length === 0) return null;
   return (
     <DetailPanel>
       {details.map(({ label, value, isTranslatable }) => {
-        if (isTranslatable) return <LabeledText key={label} label={label} text={translation.getText(value)} />;
+        if (isTranslatable)
+          return <LabeledText key={label} label={label} text={translation.getText(value)} />;
         if (value.length > MAX_INLINE_LENGTH) return <LabeledText key={label} label={label} text={value} />;
         return <DetailRow key={label} label={label} value={value} />;
       })}

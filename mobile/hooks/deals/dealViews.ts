@@ -9,5 +9,9 @@ export type DealView = "all" | "waiting" | "archived" | DealStatus;
 export function getViewFilter(view: DealView, searchText: string): DealFilter {
   if (view === "waiting") return { searchText, isWaiting: true };
   if (view === "archived") return { searchText, isArchived: true };
-  return { searchText, status: view === "all" ? undefined : view, isArchived: searchText ? undefined : false };
+  return {
+    searchText,
+    status: view === "all" ? undefined : view,
+    isArchived: searchText ? undefined : false,
+  };
 }

@@ -24,7 +24,12 @@ export default function ChatDealsScreen(): ReactElement {
   );
   return (
     <Screen title={t("chat.deals")} layout="list" footer={footer}>
-      <DealList filter={{ conversationId }} emptyState={<EmptyState icon={Handshake} title={t("deals.list.emptyTitle")} hint={t("deals.list.emptyHint")} />} />
+      <DealList
+        filter={{ conversationId }}
+        emptyState={
+          <EmptyState icon={Handshake} title={t("deals.list.emptyTitle")} hint={t("deals.list.emptyHint")} />
+        }
+      />
       {isOfferOpen && <OfferSheet otherUserId={otherUserId} onClose={() => setIsOfferOpen(false)} />}
     </Screen>
   );

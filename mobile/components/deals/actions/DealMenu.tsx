@@ -54,8 +54,15 @@ export function DealMenu(): ReactElement {
   }));
   return (
     <>
-      {actions.length > 0 && <IconButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setIsOpen(true)} />}
-      <MenuSheet title={t("deals.title")} isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+      {actions.length > 0 && (
+        <IconButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setIsOpen(true)} />
+      )}
+      <MenuSheet
+        title={t("deals.title")}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={actions}
+      />
     </>
   );
 }

@@ -22,6 +22,13 @@ export function EditButton({ action, target, subject, className }: EditButtonPro
   const { availableActions, startAction } = useDealContext();
   if (!availableActions.includes(action)) return null;
   return (
-    <IconButton icon={Pencil} color="secondary" label={`${t("common.edit")}: ${subject}`} isDisabled={!isOnline} onPress={() => startAction(action, target)} className={className} />
+    <IconButton
+      icon={Pencil}
+      color="secondary"
+      label={`${t("common.edit")}: ${subject}`}
+      isDisabled={!isOnline}
+      onPress={() => startAction(action, target)}
+      className={className}
+    />
   );
 }

@@ -30,7 +30,8 @@ export function DealProgress({ deal }: { deal: Deal }): ReactElement {
   const reachedIndex = STEPS.findIndex(({ status }) => status === (cancellation?.fromStatus ?? deal.status));
 
   function renderDisc(icon: LucideIcon, index: number): ReactElement {
-    if (cancellation && index === reachedIndex + 1) return <IconDisc icon={X} tone="danger" size={DISC_SIZE} />;
+    if (cancellation && index === reachedIndex + 1)
+      return <IconDisc icon={X} tone="danger" size={DISC_SIZE} />;
     if (index > reachedIndex) return <IconDisc icon={icon} tone="neutral" size={DISC_SIZE} />;
     if (cancellation || index < reachedIndex) return <IconDisc icon={icon} size={DISC_SIZE} />;
     return (
@@ -53,7 +54,11 @@ export function DealProgress({ deal }: { deal: Deal }): ReactElement {
     >
       {STEPS.map(({ status, icon }, index) => (
         <Fragment key={status}>
-          {index > 0 && <View className={clsx("h-0.5 flex-1 rounded-full", index <= reachedIndex ? "bg-brand" : "bg-line")} />}
+          {index > 0 && (
+            <View
+              className={clsx("h-0.5 flex-1 rounded-full", index <= reachedIndex ? "bg-brand" : "bg-line")}
+            />
+          )}
           {renderDisc(icon, index)}
         </Fragment>
       ))}

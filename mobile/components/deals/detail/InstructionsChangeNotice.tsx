@@ -20,7 +20,9 @@ export function InstructionsChangeNotice({ field }: { field: InstructionsField }
       tone="warning"
       icon={TriangleAlert}
       title={t(`dealEvents.${field}Changed`)}
-      message={t(`deals.${field}.changed`, { date: formatInstant(instructions.savedAt, "dateTime", language) })}
+      message={t(`deals.${field}.changed`, {
+        date: formatInstant(instructions.savedAt, "dateTime", language),
+      })}
     />
   );
 }

@@ -15,7 +15,9 @@ interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProp
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
-  options, onChange, ...fieldProps
+  options,
+  onChange,
+  ...fieldProps
 }: ChoiceFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name, rules: { onChange } });
   return (

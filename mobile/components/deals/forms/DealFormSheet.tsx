@@ -49,7 +49,12 @@ export function DealFormSheet<Values extends FieldValues, Output>({
           {consequence}
         </Text>
       ) : null}
-      <Button requiresConnection label={submitLabel ?? title} isLoading={submission.isPending} onPress={submitForm} />
+      <Button
+        requiresConnection
+        label={submitLabel ?? title}
+        isLoading={submission.isPending}
+        onPress={submitForm}
+      />
     </>
   );
   return (

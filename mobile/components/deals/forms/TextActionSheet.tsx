@@ -1,4 +1,10 @@
-import { dealLongTextSchema, dealShortTextSchema, type Deal, type DealAction, type DealCommandBody } from "@hatchport/domain";
+import {
+  dealLongTextSchema,
+  dealShortTextSchema,
+  type Deal,
+  type DealAction,
+  type DealCommandBody,
+} from "@hatchport/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ParseKeys } from "i18next";
 import type { PropsWithChildren, ReactElement } from "react";
@@ -95,7 +101,7 @@ export function TextActionSheet({ children, ...props }: PropsWithChildren<Action
       buildSubmission={({ text }) => ({ command: textForm.buildCommand(text, props) })}
     >
       {children}
-<FormTextField
+      <FormTextField
         control={form.control}
         name="text"
         label={t(textForm.labelKey)}

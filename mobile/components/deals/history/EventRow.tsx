@@ -41,7 +41,12 @@ export function EventRow({ event, isLast }: { event: DealEvent; isLast: boolean 
       </View>
       <View className="flex-1 gap-2 pb-3">
         {details.length > 0 ? (
-          <Pressable role="button" aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} className="min-h-11 flex-row gap-1 active:opacity-60">
+          <Pressable
+            role="button"
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            className="min-h-11 flex-row gap-1 active:opacity-60"
+          >
             {heading}
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted" size={18} />
           </Pressable>
@@ -50,7 +55,11 @@ export function EventRow({ event, isLast }: { event: DealEvent; isLast: boolean 
         )}
         {isExpanded && (
           <>
-            {"lines" in event.payload ? <OfferTermsView terms={event.payload} isCurrent={false} /> : <DetailList details={details} />}
+            {"lines" in event.payload ? (
+              <OfferTermsView terms={event.payload} isCurrent={false} />
+            ) : (
+              <DetailList details={details} />
+            )}
             {files.map(({ url }) => (
               <StoredFileRow key={url} url={url} title={t("media.file")} />
             ))}

@@ -28,9 +28,14 @@ export function DealViewChips({ value, onChange }: DealViewChipsProps): ReactEle
       {(waitingCount > 0 || value === "waiting") && renderChip("waiting", t("deals.yourTurn"), waitingCount)}
       {DEAL_STATUSES.map((status) => {
         const counts = countsByStatus[status];
-        return renderChip(status, t(`dealStatus.${status}`), counts && counts.dealCount - counts.archivedCount);
+        return renderChip(
+          status,
+          t(`dealStatus.${status}`),
+          counts && counts.dealCount - counts.archivedCount,
+        );
       })}
-      {(archivedCount > 0 || value === "archived") && renderChip("archived", t("deals.list.archived"), archivedCount)}
+      {(archivedCount > 0 || value === "archived") &&
+        renderChip("archived", t("deals.list.archived"), archivedCount)}
     </ChipRow>
   );
 }

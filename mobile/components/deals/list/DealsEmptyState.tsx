@@ -9,7 +9,14 @@ import { EmptyState } from "@/components/core";
 export function DealsEmptyState({ hasDeals }: { hasDeals: boolean }): ReactElement {
   const { t } = useTranslation();
   if (hasDeals) {
-    return <EmptyState icon={Handshake} tone="neutral" title={t("deals.list.emptyFilterTitle")} hint={t("deals.list.emptyFilterHint")} />;
+    return (
+      <EmptyState
+        icon={Handshake}
+        tone="neutral"
+        title={t("deals.list.emptyFilterTitle")}
+        hint={t("deals.list.emptyFilterHint")}
+      />
+    );
   }
   return (
     <EmptyState

@@ -1,4 +1,10 @@
-import { formatAmountInput, getNextPaymentMinor, toCalendarDate, tryParseAmount, type ProofFields } from "@hatchport/domain";
+import {
+  formatAmountInput,
+  getNextPaymentMinor,
+  toCalendarDate,
+  tryParseAmount,
+  type ProofFields,
+} from "@hatchport/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -24,7 +30,13 @@ export function ProofSheet(props: ActionSheetProps): ReactElement {
   const { deal } = props;
   const dueText = formatAmountInput(getNextPaymentMinor(deal), deal.currency, language);
   const form = useForm<ProofFormValues, unknown, ProofFields & { file: PickedFile }>({
-    defaultValues: { file: null, amountMinor: dueText, currency: deal.currency, paidOn: toCalendarDate(new Date()), reference: "" },
+    defaultValues: {
+      file: null,
+      amountMinor: dueText,
+      currency: deal.currency,
+      paidOn: toCalendarDate(new Date()),
+      reference: "",
+    },
     resolver: (values, context, options) =>
       zodResolver(createProofFormSchema(values.currency, language))(values, context, options),
   });
@@ -49,14 +61,32 @@ export function ProofSheet(props: ActionSheetProps): ReactElement {
         files: [file],
       })}
     >
-      <FormFileField control={control} name="file" label={t("deals.proof.file")} hint={t("deals.proof.fileHint")} />
+      <FormFileField
+        control={control}
+        name="file"
+        label={t("deals.proof.file")}
+        hint={t("deals.proof.fileHint")}
+      />
       <View className="flex-row gap-3">
-        <FormAmountField control={control} name="amountMinor" label={t("dealFields.amount")} currency={currency} trailing={null} className="flex-1" />
+        <FormAmountField
+          control={control}
+          name="amountMinor"
+          label={t("dealFields.amount")}
+          currency={currency}
+          trailing={null}
+          className="flex-1"
+        />
         <CurrencyField value={currency} onChange={changeCurrency} className="min-w-28" />
       </View>
       {amountMinor !== undefined && <ProofMismatchNotice isDraft proof={{ amountMinor, currency }} />}
       <FormDateField control={control} name="paidOn" label={t("dealFields.paidOn")} />
-      <FormTextField control={control} name="reference" label={t("dealFields.reference")} placeholder={t("deals.optional")} autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="reference"
+        label={t("dealFields.reference")}
+        placeholder={t("deals.optional")}
+        autoCorrect={false}
+      />
     </DealFormSheet>
   );
 }

@@ -13,7 +13,11 @@ export function ShipDateSheet(props: ActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { date: "" }, resolver: zodResolver(shipDateFormSchema) });
   return (
-    <DealFormSheet {...props} form={form} buildSubmission={({ date }) => ({ command: { type: "proposeShipDate", date } })}>
+    <DealFormSheet
+      {...props}
+      form={form}
+      buildSubmission={({ date }) => ({ command: { type: "proposeShipDate", date } })}
+    >
       <FormDateField control={form.control} name="date" label={t("dealFields.shipDate")} />
     </DealFormSheet>
   );

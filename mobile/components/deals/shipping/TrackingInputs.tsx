@@ -18,12 +18,24 @@ export function TrackingInputs(): ReactElement {
         <View className="-mx-gutter">
           <ChipRow>
             {CARRIER_NAMES.map((name) => (
-              <Chip key={name} role="button" label={name} isSelected={carrier === name} onPress={() => setValue("carrier", name, { shouldDirty: true, shouldValidate: true })} />
+              <Chip
+                key={name}
+                role="button"
+                label={name}
+                isSelected={carrier === name}
+                onPress={() => setValue("carrier", name, { shouldDirty: true, shouldValidate: true })}
+              />
             ))}
           </ChipRow>
         </View>
       </View>
-      <FormTextField control={control} name="tracking" label={t("dealFields.tracking")} autoCapitalize="characters" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="tracking"
+        label={t("dealFields.tracking")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </>
   );
 }
