@@ -125,6 +125,21 @@ test("an offer whose animals went to another buyer says so and cannot be accepte
   await expect(card.getByRole("button", { name: "Accept" })).toBeHidden();
 });
 
+test("a refusal disappears once the offer is edited", async ({ createTrader }) => {
+  const [seller, buyer] = [await createTrader(), await createAccount()];
+  const item = await createItem(seller.id, { quantity: 2 });
+  const deal = await createDeal(seller.id, buyer.id, { lines: [buildLine({ itemId: item.id })] });
+  const screen = await openDeal(seller, deal.id);
+  await screen.startAction("counterOffer");
+  await screen.fillField("record.quantity", "3");
+  await screen.pressButton("offers.send");
+  await expect(screen.dialog.getByRole("alert")).toContainText("Available: 2");
+
+  await screen.fillField("record.quantity", "1");
+
+  await expect(screen.dialog.getByRole("alert")).toBeHidden();
+});
+
 test("a rejected offer can be followed by a new one, which its author can withdraw", async ({
   createTrader,
 }) => {

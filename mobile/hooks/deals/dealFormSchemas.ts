@@ -16,10 +16,11 @@ import type { PickedFile } from "@/types/pickedFile";
 
 const fileSchema = z.custom<PickedFile>(Boolean, "required");
 
-export const upcomingDateSchema = calendarDateSchema.refine(
-  (date) => date >= toCalendarDate(Date.now()),
-  "dateInPast",
-);
+export const upcomingDateSchema = z
+  .string()
+  .min(1, "required")
+  .pipe(calendarDateSchema)
+  .refine((date) => date >= toCalendarDate(Date.now()), "dateInPast");
 
 export const shipDateFormSchema = z.object({ date: upcomingDateSchema });
 

@@ -15,7 +15,10 @@ import { DealFormSheet } from "../forms/DealFormSheet";
 
 export function ProblemSheet(props: ActionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { kind: undefined, description: "", photos: [] }, resolver: zodResolver(problemFormSchema) });
+  const form = useForm({
+    defaultValues: { kind: undefined, description: "", photos: [] },
+    resolver: zodResolver(problemFormSchema),
+  });
   const { value, onChange } = useController({ control: form.control, name: "photos" }).field;
   return (
     <DealFormSheet
@@ -24,7 +27,11 @@ export function ProblemSheet(props: ActionSheetProps): ReactElement {
       submitLabel={t("deals.problem.submit")}
       consequence={t("deals.problem.hint")}
       buildSubmission={({ photos, ...problem }) => ({
-        command: { type: "reportProblem", ...problem, photoUrls: photos.map((photo) => getDealFileUrl(props.deal.id, photo)) },
+        command: {
+          type: "reportProblem",
+          ...problem,
+          photoUrls: photos.map((photo) => getDealFileUrl(props.deal.id, photo)),
+        },
         files: photos,
       })}
     >
@@ -34,8 +41,19 @@ export function ProblemSheet(props: ActionSheetProps): ReactElement {
         label={t("deals.problem.kind")}
         options={PROBLEM_KINDS.map((kind) => ({ value: kind, label: t(`problemKinds.${kind}`) }))}
       />
-      <PhotoGridField label={t("deals.problem.photos")} value={value} onChange={onChange} maxCount={DEAL_LIMITS.problemPhotoCount} />
-      <FormTextField control={form.control} name="description" label={t("dealFields.description")} multiline />
+      <PhotoGridField
+        label={t("deals.problem.photos")}
+        value={value}
+        onChange={onChange}
+        maxCount={DEAL_LIMITS.problemPhotoCount}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label={t("dealFields.description")}
+        placeholder={t("deals.optional")}
+        multiline
+      />
     </DealFormSheet>
   );
 }

@@ -63,7 +63,13 @@ export function OfferFields({ form, otherUserId, isFirstOffer = false }: OfferFi
         placeholder={t("offers.shippingTermsPlaceholder")}
         multiline
       />
-      <FormTextField control={control} name="terms.note" label={t("dealFields.note")} multiline />
+      <FormTextField
+        control={control}
+        name="terms.note"
+        label={t("dealFields.note")}
+        placeholder={t("deals.optional")}
+        multiline
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -41,6 +41,13 @@ export function OfferFormSheet({
   const linesError = errors.terms?.lines?.root ?? errors.terms?.lines;
   // An invalid field can be scrolled out of view, so the footer reports it too.
   const formErrorCode = linesError?.message ?? (errors.role || errors.terms ? "formIncomplete" : undefined);
+
+  // A refusal describes the terms that were sent, so the next edit clears it.
+  const { isError: isRefused, reset: clearRefusal } = command;
+  useEffect(
+    () => (isRefused ? form.subscribe({ formState: { values: true }, callback: clearRefusal }) : undefined),
+    [form, isRefused, clearRefusal],
+  );
 
   const sendOffer = form.handleSubmit((offer) =>
     command.mutate(buildCommand(offer), {
