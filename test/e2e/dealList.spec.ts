@@ -27,7 +27,7 @@ test("the filter for my turn lists only the deals that wait on me", async ({ cre
 
   await seller.page.getByRole("radio", { name: "Your turn · 1" }).click();
 
-  await expect(seller.page.getByTestId("deal-row")).toHaveText([/PaidYour turn/]);
+  await expect(seller.page.getByTestId("deal-row")).toHaveText([/PaidYour turnReady to ship/]);
 });
 
 test("a deal that is put aside leaves the list, and a search still finds it", async ({ createTrader }) => {

@@ -57,11 +57,11 @@ export const DealRow = memo(function DealRow({ deal, hidesCounterpart }: DealRow
             {formatRecentInstant(deal.lastEventAt, language)}
           </Text>
         </View>
-        <View className="mt-0.5 flex-row items-center gap-1.5">
+        <View className="mt-0.5 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <DealStatusPill status={deal.status} />
           {isOwnTurn && <StatusPill tone="accent" label={t("deals.yourTurn")} />}
-          {!isOwnTurn && nextStepKey && (
-            <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+          {nextStepKey && (
+            <Text variant="caption" color={isOwnTurn ? "accent" : "muted"} className="max-w-full">
               {t(nextStepKey)}
             </Text>
           )}

@@ -11,6 +11,7 @@ function isNextStep(deal: Deal, action: DealAction): boolean {
   if (action === "uploadProof") return deal.pendingProofIds.length === 0;
   if (action === "addShipment") return !deal.weatherHold && deal.shipDate?.isConfirmed !== false;
   if (action === "confirmDelivery") return !deal.problem && !deal.cancelRequest;
+  if (action === "completeDeal") return deal.status === "shipped" && !deal.problem;
   if (action === "confirmRefund") return deal.refund?.state === "sent";
   return action !== "withdrawOffer";
 }

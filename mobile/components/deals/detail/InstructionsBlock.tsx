@@ -12,7 +12,10 @@ import { ActionButton } from "../actions/ActionButton";
 import { EditButton } from "../actions/EditButton";
 import { LabeledText } from "../LabeledText";
 
-const EDIT_ACTIONS = { paymentInstructions: "setPaymentInstructions", deliveryDetails: "setDeliveryDetails" } as const;
+const EDIT_ACTIONS = {
+  paymentInstructions: "setPaymentInstructions",
+  deliveryDetails: "setDeliveryDetails",
+} as const;
 
 export type InstructionsField = keyof typeof EDIT_ACTIONS;
 
@@ -25,8 +28,10 @@ export function InstructionsBlock({ field }: { field: InstructionsField }): Reac
   const title = t(`deals.${field}.title`);
   const instructions = deal[field];
   if (!instructions) {
-    if (availableActions.includes(editAction)) return <ActionButton action={editAction} />;
-    return <LabeledText label={title} text={t(`deals.${field}.missing`)} />;
+    if (!availableActions.includes(editAction))
+      return <LabeledText label={title} text={t(`deals.${field}.missing`)} />;
+    const isNextStep = field === "paymentInstructions" && deal.proofCount === 0;
+    return <ActionButton action={editAction} variant={isNextStep ? "filled" : "outlined"} />;
   }
   const { text, previousText } = instructions;
   return (
@@ -36,7 +41,12 @@ export function InstructionsBlock({ field }: { field: InstructionsField }): Reac
           {previousText ? t(`dealEvents.${field}Changed`) : title}
         </Text>
         <EditButton action={editAction} subject={title} />
-        <IconButton icon={Copy} color="accent" label={`${t("common.copy")}: ${title}`} onPress={() => copyText(text)} />
+        <IconButton
+          icon={Copy}
+          color="accent"
+          label={`${t("common.copy")}: ${title}`}
+          onPress={() => copyText(text)}
+        />
       </View>
       <Text selectable variant="detail" className="pr-3">
         {text}
