@@ -201,3 +201,19 @@ test("a denied camera gets the reason and a way to the settings", async ({ creat
   await expect(page.getByRole("button", { name: "Open settings" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Start stream" })).toBeDisabled();
 });
+
+test("the microphone switch is off without the permission, and asks for it again", async ({
+  createTrader,
+  hostStream,
+}) => {
+  const host = await createTrader({}, { permissions: [] });
+  await openRoom(await hostStream(await startClient(host)), host);
+  const microphone = host.page.getByRole("switch", { name: "Mic" });
+  await expect(microphone).not.toBeChecked();
+
+  await host.page.context().grantPermissions(["camera", "microphone"]);
+  await microphone.click();
+
+  await expect(host.page.getByTestId("stage-tile").locator("video")).toBeVisible();
+  await expect(microphone).toBeChecked();
+});

@@ -1,4 +1,6 @@
+import { AppError } from "@hatchport/domain";
 import CameraOff from "lucide-react-native/icons/camera-off";
+import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,11 +14,12 @@ import { StageBanner } from "./StageBanner";
 export function CaptureErrorBanner({ localMedia }: { localMedia: LocalMediaState }): ReactElement | null {
   const { t } = useTranslation();
   const openSettings = useOpenSettings();
-  if (!localMedia.error) return null;
+  const { error } = localMedia;
+  if (!error) return null;
   return (
     <StageBanner
-      icon={CameraOff}
-      message={getErrorText(localMedia.error, t)}
+      icon={error instanceof AppError && error.code === "microphoneDenied" ? MicOff : CameraOff}
+      message={getErrorText(error, t)}
       actions={[
         { label: t("common.retry"), onPress: localMedia.retry },
         { label: t("common.openSettings"), onPress: openSettings, isPrimary: true },

@@ -2,7 +2,7 @@ import type { Stream } from "@hatchport/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Screen } from "@/components/core";
+import { Button, Screen, Section } from "@/components/core";
 import { ReplayCard } from "@/components/replays/ReplayCard";
 import { navigateBack } from "@/utils/navigation";
 
@@ -18,7 +18,11 @@ export function EndedStream({ stream }: { stream: Stream }): ReactElement {
         tone="neutral"
         hint={t("live.ended.hint")}
       />
-      {stream.replay && <ReplayCard stream={stream} />}
+      {stream.replay && (
+        <Section title={t("replay.title")}>
+          <ReplayCard stream={stream} />
+        </Section>
+      )}
     </Screen>
   );
 }

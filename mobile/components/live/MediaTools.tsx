@@ -10,22 +10,24 @@ import type { LocalMediaState } from "@/hooks/live/useLocalMedia";
 
 import { ToolButton } from "./ToolButton";
 
+/** After a failed capture both switches are off, and turning one on retries the capture. */
 export function MediaTools({ localMedia }: { localMedia: LocalMediaState }): ReactElement {
   const { t } = useTranslation();
-  const { isMicrophoneEnabled, isCameraEnabled } = localMedia;
+  const isMicrophoneEnabled = localMedia.isMicrophoneEnabled && !localMedia.error;
+  const isCameraEnabled = localMedia.isCameraEnabled && !localMedia.error;
   return (
     <>
       <ToolButton
         icon={isMicrophoneEnabled ? Mic : MicOff}
         label={t("live.controls.microphone")}
         isOn={isMicrophoneEnabled}
-        onPress={localMedia.toggleMicrophone}
+        onPress={localMedia.error ? localMedia.retry : localMedia.toggleMicrophone}
       />
       <ToolButton
         icon={isCameraEnabled ? Video : VideoOff}
         label={t("live.controls.camera")}
         isOn={isCameraEnabled}
-        onPress={localMedia.toggleCamera}
+        onPress={localMedia.error ? localMedia.retry : localMedia.toggleCamera}
       />
       <ToolButton icon={SwitchCamera} label={t("live.controls.flip")} onPress={localMedia.flipCamera} />
     </>

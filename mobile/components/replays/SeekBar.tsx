@@ -2,7 +2,7 @@ import { formatPlaybackTime, type ReplayChapter } from "@hatchport/domain";
 import Slider from "@react-native-community/slider";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Text } from "@/components/core";
 import type { Playback } from "@/hooks/replays/usePlayback";
@@ -26,6 +26,12 @@ export function SeekBar({
   const [drag, setDrag] = useState<{ startMs: number; currentMs: number }>();
   const positionText = formatPlaybackTime(drag?.currentMs ?? positionMs);
   const durationText = formatPlaybackTime(durationMs);
+  const label = t("replay.controls.position");
+  const valueText = `${positionText} / ${durationText}`;
+  // The slider passes its props straight to the native component, which does not read `aria-*`.
+  const nativeAccessibilityProps = Platform.select({
+    native: { accessibilityLabel: label, accessibilityValue: { text: valueText } },
+  });
 
   return (
     <View className="flex-row items-center gap-2">
@@ -51,11 +57,12 @@ export function SeekBar({
         </View>
         <Slider
           tapToSeek
-          aria-label={t("replay.controls.position")}
+          aria-label={label}
           aria-valuemin={0}
           aria-valuemax={durationMs}
           aria-valuenow={Math.round(positionMs)}
-          aria-valuetext={`${positionText} / ${durationText}`}
+          aria-valuetext={valueText}
+          {...nativeAccessibilityProps}
           value={drag?.startMs ?? positionMs}
           maximumValue={durationMs}
           onSlidingStart={() => setDrag({ startMs: positionMs, currentMs: positionMs })}
