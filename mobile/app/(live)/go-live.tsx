@@ -14,7 +14,7 @@ export default function GoLiveScreen(): ReactElement {
   if (!stageTransport) return <StreamingUnavailable title={t("live.goLive")} />;
   if (!streamId) return <GoLiveForm transport={stageTransport} />;
   return (
-    <StreamLoader streamId={streamId}>
+    <StreamLoader streamId={streamId} screenTitle={t("live.goLive")}>
       {(stream) => (
         <GoLiveForm
           transport={stageTransport}

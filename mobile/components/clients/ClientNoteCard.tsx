@@ -1,31 +1,37 @@
+import type { ClientNoteFields } from "@hatchport/domain";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Icon, ListRow, Spinner, Text } from "@/components/core";
+import { Card, Icon, ListRow, Text } from "@/components/core";
+import { InlineLoadState } from "@/components/deals/InlineLoadState";
 import { useClientNote } from "@/hooks/clients/useClientNotes";
-import type { ClientNoteFields } from "@hatchport/domain";
 
 import { ClientNoteSheet } from "./ClientNoteSheet";
 import { TagList } from "./TagList";
 
 export function ClientNoteCard({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
-  const note = useClientNote(clientId);
-  const [editedNote, setEditedNote] = useState<ClientNoteFields | null>(null);
-  const hasContent = note !== null && (note.text !== "" || note.tags.length > 0);
+  const { data: note, error } = useClientNote(clientId);
+  const [editedNote, setEditedNote] = useState<ClientNoteFields>();
+  const hasContent = note !== undefined && (note.text !== "" || note.tags.length > 0);
   return (
     <Card>
       <ListRow
         icon={LockKeyhole}
         title={t("clients.note.title")}
         hint={t("clients.note.hint")}
-        trailing={note ? <Icon icon={Pencil} color="accent" size={18} /> : <Spinner />}
+        trailing={note ? <Icon icon={Pencil} color="accent" size={18} /> : null}
         isDisabled={!note}
         onPress={() => setEditedNote(note)}
       />
+      {!note && (
+        <View className="px-4 pb-4">
+          <InlineLoadState error={error} />
+        </View>
+      )}
       {hasContent && (
         <View testID="client-note" className="gap-2 px-4 pb-4">
           {note.text !== "" && (
@@ -37,7 +43,7 @@ export function ClientNoteCard({ clientId }: { clientId: string }): ReactElement
         </View>
       )}
       {editedNote && (
-        <ClientNoteSheet clientId={clientId} note={editedNote} onClose={() => setEditedNote(null)} />
+        <ClientNoteSheet clientId={clientId} note={editedNote} onClose={() => setEditedNote(undefined)} />
       )}
     </Card>
   );

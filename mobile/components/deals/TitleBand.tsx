@@ -11,7 +11,7 @@ interface TitleBandProps {
   /** An inactive band is grey, for terms that no longer apply. */
   isActive: boolean;
   /** The status pill. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The head of an offer or deal card. */

@@ -18,7 +18,7 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 /** The latest chat lines. It follows new ones unless the user has scrolled back. */
 export function ChatStrip({ stream }: { stream: Stream }): ReactElement {
   const { t } = useTranslation();
-  const lines = useChatLines(stream.id);
+  const { data: lines = [], error } = useChatLines(stream.id);
   const [selectedLine, setSelectedLine] = useState<ChatLine>();
   const scrollView = useRef<ScrollView>(null);
   const isFollowing = useRef(true);
@@ -49,7 +49,7 @@ export function ChatStrip({ stream }: { stream: Stream }): ReactElement {
         {lines.length === 0 && (
           <View className="self-start rounded-card bg-black/60 px-2.5 py-1">
             <Text variant="caption" color="on-stage-muted">
-              {t("live.chat.empty")}
+              {error ? `${t("live.chat.title")} · ${t("common.loadFailed.title")}` : t("live.chat.empty")}
             </Text>
           </View>
         )}

@@ -6,16 +6,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Card, Icon, Notice, Skeleton, StatusPill, Text, type Tone } from "@/components/core";
+import { Card, Icon, Skeleton, StatusPill, Text, type Tone } from "@/components/core";
 import { ActionButtons } from "@/components/deals/actions/ActionButtons";
 import { OFFER_ACTIONS } from "@/components/deals/actions/actionPlacement";
 import { DealProvider } from "@/components/deals/DealProvider";
 import { DealStatusPill } from "@/components/deals/DealStatusPill";
+import { InlineLoadState } from "@/components/deals/InlineLoadState";
+import { StaleDealNotice } from "@/components/deals/StaleDealNotice";
 import { TitleBand } from "@/components/deals/TitleBand";
 import { useDealContext } from "@/hooks/deals/useDealContext";
 import { useDeal } from "@/hooks/deals/useDeals";
 import { useOffer } from "@/hooks/offers/useOffer";
-import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { OfferTermsView } from "./OfferTermsView";
 
@@ -27,23 +28,28 @@ const STATE_TONES: Record<OfferState, Tone> = {
   withdrawn: "neutral",
 };
 
-function OfferPlaceholder(): ReactElement {
+function OfferPlaceholder({ error }: { error: Error | null | undefined }): ReactElement {
   const { t } = useTranslation();
-  if (!useIsOnline())
-    return <Notice tone="neutral" title={t("offers.offer")} message={t("common.notStored.hint")} />;
-  return (
+  const skeleton = (
     <Skeleton>
-      <View className="h-10 bg-line" />
-      <View className="m-3.5 h-32 rounded-input bg-field" />
+      <View className="h-32 rounded-input bg-field" />
     </Skeleton>
+  );
+  return (
+    <>
+      <TitleBand icon={Tag} title={t("offers.offer")} isActive={false} />
+      <View className="p-3.5">
+        <InlineLoadState error={error} skeleton={skeleton} />
+      </View>
+    </>
   );
 }
 
 function OfferCardContent({ offerId }: { offerId: string }): ReactElement {
   const { t } = useTranslation();
-  const { deal, availableActions } = useDealContext();
+  const { deal, events, availableActions } = useDealContext();
   const { offer, previousOffer } = useOffer(offerId);
-  if (!offer) return <OfferPlaceholder />;
+  if (!offer) return <OfferPlaceholder error={events.error} />;
   const isCurrent = offerId === deal.currentOfferId;
   const actions = availableActions.filter((action) => isCurrent && OFFER_ACTIONS.includes(action));
   return (
@@ -57,7 +63,12 @@ function OfferCardContent({ offerId }: { offerId: string }): ReactElement {
       </TitleBand>
       <View className="gap-3 p-3.5">
         <OfferTermsView terms={offer} previousTerms={previousOffer} isCurrent={isCurrent} />
-        {actions.length > 0 && <ActionButtons actions={actions} />}
+        {actions.length > 0 && (
+          <>
+            <StaleDealNotice />
+            <ActionButtons actions={actions} />
+          </>
+        )}
       </View>
       {isCurrent && (
         <Pressable
@@ -78,7 +89,7 @@ function OfferCardContent({ offerId }: { offerId: string }): ReactElement {
 
 /** One offer of a deal. The current offer carries the actions that answer it. */
 export function OfferCard({ dealId, offerId }: { dealId: string; offerId: string }): ReactElement {
-  const { data: deal } = useDeal(dealId);
+  const { data: deal, error } = useDeal(dealId);
   return (
     <Card testID="offer-card">
       {deal ? (
@@ -86,7 +97,7 @@ export function OfferCard({ dealId, offerId }: { dealId: string; offerId: string
           <OfferCardContent offerId={offerId} />
         </DealProvider>
       ) : (
-        <OfferPlaceholder />
+        <OfferPlaceholder error={error} />
       )}
     </Card>
   );

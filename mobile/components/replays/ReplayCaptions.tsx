@@ -1,4 +1,5 @@
 import { findStageAt, needsTranslation, type Caption, type StreamHistoryEntry } from "@hatchport/domain";
+import CaptionsOff from "lucide-react-native/icons/captions-off";
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -49,6 +50,13 @@ export function ReplayCaptions({
             showOriginal={showOriginal}
           />
         ))}
+        {captions.hasReadFailed && (
+          <StageBanner
+            icon={CaptionsOff}
+            message={`${t("live.captions.title")} · ${t("common.loadFailed.title")}`}
+            hint={t("common.loadFailed.hint")}
+          />
+        )}
       </CaptionArea>
       {captions.translationError && (
         <View className="absolute inset-x-3 top-0">

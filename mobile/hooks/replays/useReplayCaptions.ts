@@ -8,6 +8,7 @@ import {
 import { useEffect, useState } from "react";
 
 import { CAPTION_PAGE_DURATION_MS, getCaptionPageSource } from "@/services/replays/replayService";
+import type { Loadable } from "@/types/loadable";
 
 import { useProfile } from "../useAppContext";
 import { useLiveSource } from "../useLiveSource";
@@ -15,14 +16,16 @@ import { useReplayCommand } from "./useReplay";
 
 interface ReplayCaptionState {
   visibleCaptions: Caption[];
+  /** The read of the page at the playback position failed, and is being retried. */
+  hasReadFailed: boolean;
   isTranslating: boolean;
   /** No further translation is requested until `retryTranslation` is called. */
   translationError: Error | null;
   retryTranslation(): void;
 }
 
-function useCaptionPage(streamId: string, pageIndex: number): Caption[] {
-  return useLiveSource(pageIndex >= 0 ? getCaptionPageSource(streamId, pageIndex) : undefined).data ?? [];
+function useCaptionPage(streamId: string, pageIndex: number): Loadable<Caption[]> {
+  return useLiveSource(pageIndex >= 0 ? getCaptionPageSource(streamId, pageIndex) : undefined);
 }
 
 /** Reads the captions around `positionMs`, and has those ahead of it translated if nobody has yet. */
@@ -36,11 +39,10 @@ export function useReplayCaptions(
   // A caption that the engine cannot translate stays untranslated, so each is requested only once.
   const [requestedKeys] = useState(() => new Set<string>());
   const pageIndex = Math.floor(positionMs / CAPTION_PAGE_DURATION_MS);
-  const captions = [
-    ...useCaptionPage(streamId, pageIndex - 1),
-    ...useCaptionPage(streamId, pageIndex),
-    ...useCaptionPage(streamId, pageIndex + 1),
-  ];
+  const previousPage = useCaptionPage(streamId, pageIndex - 1);
+  const currentPage = useCaptionPage(streamId, pageIndex);
+  const nextPage = useCaptionPage(streamId, pageIndex + 1);
+  const captions = [previousPage, currentPage, nextPage].flatMap((page) => page.data ?? []);
 
   useEffect(() => {
     if (!shouldTranslate || isPending || error) return;
@@ -56,6 +58,7 @@ export function useReplayCaptions(
 
   return {
     visibleCaptions: getCaptionsAt(captions, positionMs),
+    hasReadFailed: currentPage.data === undefined && Boolean(currentPage.error),
     isTranslating: shouldTranslate && isPending,
     translationError: shouldTranslate ? error : null,
     retryTranslation() {

@@ -14,6 +14,7 @@ import { formatInstant } from "@/utils/dateFormat";
 import { ActionButton } from "../actions/ActionButton";
 import { ProblemNotice } from "../shipping/ProblemNotice";
 import { ShipDateProposalNotice } from "../shipping/ShipDateProposalNotice";
+import { StaleDealNotice } from "../StaleDealNotice";
 import { InstructionsChangeNotice } from "./InstructionsChangeNotice";
 import { StatementNotice } from "./StatementNotice";
 
@@ -26,6 +27,7 @@ export function DealNotices(): ReactElement {
   const isSeller = deal.sellerId === userId;
   return (
     <>
+      <StaleDealNotice />
       {!isSeller && status === "agreed" && <InstructionsChangeNotice field="paymentInstructions" />}
       {isSeller && (status === "agreed" || status === "paid") && (
         <InstructionsChangeNotice field="deliveryDetails" />

@@ -45,7 +45,6 @@ export function HistorySection(): ReactElement {
   return (
     <SectionCard icon={Clock} title={t("deals.history.title")}>
       {isIncomplete && !isOnline && <Notice tone="neutral" message={t("deals.history.incomplete")} />}
-      {isIncomplete && isOnline && events.error && <Notice tone="warning" message={t("common.stale")} />}
       <DealLogView>{(data) => <EventLog events={data} />}</DealLogView>
       <Fingerprint deal={deal} events={events.data} />
       <ExportRecordButton deal={deal} />
