@@ -39,13 +39,11 @@ export async function translateCaptions(
         targetLanguages: [language],
         listingMorphs: pinnedMorph ? [pinnedMorph] : [],
       });
-      await captionsRef
-        .doc(caption.id)
-        .update({
-          lang: sourceLang,
-          translationFailed,
-          [`translations.${language}`]: translations[language],
-        });
+      await captionsRef.doc(caption.id).update({
+        lang: sourceLang,
+        translationFailed,
+        [`translations.${language}`]: translations[language],
+      });
     }),
   );
 }

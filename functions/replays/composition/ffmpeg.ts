@@ -8,7 +8,7 @@ const MAX_REPORTED_LOG_LENGTH = 1000;
 /** Shorter than a task's timeout, so that the task can still store its failure. */
 const PROGRAM_TIMEOUT_MS = 25 * 60 * 1000;
 
-/** The program ran and refused its input, as opposed to being missing or killed. */
+/** The program ran and failed on its input, as opposed to being missing or killed. */
 export class MediaError extends Error {}
 
 /** Runs `program` without a shell in `directory`, and returns its standard output. */
@@ -22,12 +22,10 @@ function runProgram(program: string, directory: string, programArguments: string
     };
     execFile(program, ["-v", "error", ...programArguments], options, (error, stdout, stderr) => {
       if (!error) return resolve(stdout);
-      if (typeof error.code !== "number") return reject(error);
-      reject(
-        new MediaError(
-          `${program} exited with code ${error.code}: ${stderr.slice(-MAX_REPORTED_LOG_LENGTH)}`,
-        ),
-      );
+      // ffmpeg 4.4 crashes on a video track without a decodable frame, where 5.1 exits with an error code.
+      if (typeof error.code !== "number" && error.signal !== "SIGSEGV") return reject(error);
+      const log = stderr.slice(-MAX_REPORTED_LOG_LENGTH);
+      reject(new MediaError(`${program} exited with code=${error.code} signal=${error.signal}: ${log}`));
     });
   });
 }

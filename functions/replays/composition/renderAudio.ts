@@ -15,6 +15,8 @@ const OUTPUT_NAME = "mix.flac";
 const MAX_DRIFT_SECONDS = 0.03;
 /** After a seek, an audio decoder needs some packets before its output is right. */
 const PRE_ROLL_MS = 200;
+/** The delay of `alimiter`'s 5 ms look-ahead. ffmpeg 4.4 has no `latency` option that removes it. */
+const LIMITER_DELAY_SAMPLES = (5 * SAMPLE_RATE) / 1000 - 1;
 
 /** Returns an expression that is not 0 while `userId` is on stage. */
 function getOnStageExpression(periods: StagePeriod[], userId: string, segment: Interval): string {
@@ -37,12 +39,13 @@ function getMixGraph(sources: Source[], periods: StagePeriod[], segment: Interva
     ].join(","),
   );
   const voiceLabels = sources.map((_, index) => `[voice${index}]`).join("");
+  const sampleCount = (durationMs * SAMPLE_RATE) / 1000 + LIMITER_DELAY_SAMPLES;
   return [
     // The silence gives the mix its exact length, also when nobody was recorded.
-    `anullsrc=sample_rate=${SAMPLE_RATE}:channel_layout=mono,atrim=end_sample=${(durationMs * SAMPLE_RATE) / 1000}[silence]`,
+    `anullsrc=sample_rate=${SAMPLE_RATE}:channel_layout=mono,atrim=end_sample=${sampleCount}[silence]`,
     ...voiceChains,
-    // Without `latency`, the limiter's look-ahead would start each segment with 5 ms of silence.
-    `[silence]${voiceLabels}amix=inputs=${sources.length + 1}:duration=first:normalize=0,alimiter=level=false:latency=true`,
+    `[silence]${voiceLabels}amix=inputs=${sources.length + 1}:duration=first:normalize=0[mix]`,
+    `[mix]alimiter=level=false,atrim=start_sample=${LIMITER_DELAY_SAMPLES},asetpts=N/SR/TB`,
   ].join(";");
 }
 
