@@ -1,6 +1,6 @@
 import { buildDealRecord, getDealFingerprint } from "@hatchport/domain";
 import { beforeEach, expect, jest, test } from "@jest/globals";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
@@ -46,6 +46,19 @@ test("a new record replaces the file of an earlier export", async () => {
   filesByUri.set(RECORD_URI, "earlier record");
   await pressButtonAt(`/deal/${deal.id}`, "Export record");
   expect(filesByUri.get(RECORD_URI)).toContain(getDealFingerprint(deal));
+});
+
+test("the export button is enabled again when shareAsync never settles", async () => {
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
+  await pressButtonAt(`/deal/${deal.id}`, "Export record");
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.getByRole("button", { name: "Export record", disabled: false })).toBeTruthy();
+});
+
+test("a rejection of shareAsync is shown", async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error("The file is not readable"));
+  await pressButtonAt(`/deal/${deal.id}`, "Export record");
+  expect(screen.getByTestId("toast")).toBeTruthy();
 });
 
 test("the deals go to the share sheet as a CSV file", async () => {
