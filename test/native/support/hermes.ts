@@ -16,6 +16,9 @@ const MISSING_FEATURES: [owner: object, names: string[]][] = [
   [Intl.NumberFormat.prototype, ["formatToParts", "formatRange", "formatRangeToParts"]],
   [Intl.DateTimeFormat.prototype, ["formatToParts", "formatRange", "formatRangeToParts"]],
   [Array.prototype, ["toSorted"]],
+  [Array, ["fromAsync"]],
+  [String.prototype, ["isWellFormed", "toWellFormed"]],
+  [Promise, ["withResolvers"]],
   [Object, ["groupBy"]],
   [Map, ["groupBy"]],
 ];
