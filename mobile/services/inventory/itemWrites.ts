@@ -11,10 +11,23 @@ import { confirmWrite } from "../firebase/confirmWrite";
 import type { Session } from "../session";
 import { getInventoryRef, getItemNotesRef } from "./inventoryQueries";
 
+/** Keeps a batch of long texts, at up to three bytes a character, under Firestore's 10 MiB for a request. */
+const MAX_BATCH_JSON_LENGTH = 1_000_000;
+
 export function splitIntoBatches<Element>(elements: Element[]): Element[][] {
-  return Array.from({ length: Math.ceil(elements.length / MAX_ITEMS_PER_BATCH) }, (_, index) =>
-    elements.slice(index * MAX_ITEMS_PER_BATCH, (index + 1) * MAX_ITEMS_PER_BATCH),
-  );
+  const batches: Element[][] = [];
+  let batchJsonLength = 0;
+  for (const element of elements) {
+    const batch = batches.at(-1);
+    if (batch && batch.length < MAX_ITEMS_PER_BATCH && batchJsonLength < MAX_BATCH_JSON_LENGTH) {
+      batch.push(element);
+    } else {
+      batches.push([element]);
+      batchJsonLength = 0;
+    }
+    batchJsonLength += JSON.stringify(element).length;
+  }
+  return batches;
 }
 
 export function sendInventoryCommand<Result>(session: Session, command: InventoryCommand): Promise<Result> {
