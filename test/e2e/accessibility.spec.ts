@@ -46,7 +46,7 @@ async function auditRoutes(routes: Record<string, Locator>): Promise<void> {
 async function createTrade(buyer: TraderAccount) {
   const seller = await createAccount({ displayName: "Reptilienzucht Oberschleißheim", country: "DE" });
   const [ownItem, listedItem, deal] = await Promise.all([
-    createItem(buyer.id),
+    createItem(buyer.id, { description: "Calm and feeding well. ".repeat(40) }),
     createItem(seller.id, { morph: "Banana Pied" }),
     createDeal(seller.id, buyer.id, { status: "agreed" }),
   ]);

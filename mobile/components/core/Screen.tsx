@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { navigateBack } from "@/utils/navigation";
@@ -13,6 +13,8 @@ import { OfflineBanner } from "./OfflineBanner";
 import { Title } from "./Title";
 
 const BACKGROUND_CLASSES = { surface: "bg-surface", canvas: "bg-canvas", warm: "bg-warm" };
+/** Lets a browser's keyboard scroll content that holds no control. */
+const SCROLL_VIEW_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
 
 interface ScreenProps {
   /** A plain title, or an element that fills the header. */
@@ -53,7 +55,11 @@ export function Screen({
       <OfflineBanner />
       <KeyboardAvoider className={clsx("flex-1", BACKGROUND_CLASSES[background])}>
         {layout === "form" ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-gutter">
+          <ScrollView
+            tabIndex={SCROLL_VIEW_TAB_INDEX}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 p-gutter"
+          >
             {children}
           </ScrollView>
         ) : (

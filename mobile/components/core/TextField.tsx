@@ -27,7 +27,6 @@ export function TextField({
         <TextInput
           // iOS scrolls a form to its focused multiline input only if that input does not scroll itself.
           scrollEnabled={false}
-
           aria-label={label}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={clsx("px-4 py-3", inputProps.multiline && "min-h-24")}
