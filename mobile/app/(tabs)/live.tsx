@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, EmptyState, FLOATING_BUTTON_CLEARANCE, List, LoadableView } from "@/components/core";
+import { CardListSkeleton } from "@/components/deals/CardListSkeleton";
 import { LiveListItem } from "@/components/live/LiveListItem";
-import { LiveListSkeleton } from "@/components/live/LiveListSkeleton";
 import { useLiveList, type LiveListRow } from "@/hooks/live/useLiveList";
 
 function renderRow({ item }: { item: LiveListRow }): ReactElement {
@@ -19,7 +19,7 @@ export default function LiveScreen(): ReactElement {
   const goLiveAction = { icon: Radio, label: t("live.goLive"), onPress: () => router.push("/go-live") };
   return (
     <View className="flex-1">
-      <LoadableView state={rows} skeleton={<LiveListSkeleton />}>
+      <LoadableView state={rows} skeleton={<CardListSkeleton />} offlineTitle={t("live.offline")}>
         {(data) => (
           <List
             data={data}

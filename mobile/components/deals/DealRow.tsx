@@ -28,6 +28,7 @@ export const DealRow = memo(function DealRow({ deal, hidesCounterpart }: DealRow
   const [firstLine, ...otherLines] = deal.items.filter((line) => !line.isCost);
   const isOwnTurn = isWaitingOn(deal, userId);
   const nextStepKey = getNextStepKey(deal, userId);
+  const isStepImplied = isOwnTurn && nextStepKey === "deals.nextStep.answerOffer";
   return (
     <Pressable
       role="button"
@@ -60,7 +61,7 @@ export const DealRow = memo(function DealRow({ deal, hidesCounterpart }: DealRow
         <View className="mt-0.5 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <DealStatusPill status={deal.status} />
           {isOwnTurn && <StatusPill tone="accent" label={t("deals.yourTurn")} />}
-          {nextStepKey && (
+          {nextStepKey && !isStepImplied && (
             <Text variant="caption" color={isOwnTurn ? "accent" : "muted"} className="max-w-full">
               {t(nextStepKey)}
             </Text>

@@ -7,8 +7,8 @@ import type { DealDetail } from "@/utils/dealDetails";
 import { DealTranslationToggle } from "./DealTranslationToggle";
 import { LabeledText } from "./LabeledText";
 
-/** A longer value goes below its label instead of beside it. */
-const MAX_INLINE_LENGTH = 17;
+/** A longer value is set as prose below its label. */
+const MAX_INLINE_LENGTH = 26;
 
 /** A panel of labelled values, with prose in the reader's language. */
 export function DetailList({ details }: { details: DealDetail[] }): ReactElement | null {

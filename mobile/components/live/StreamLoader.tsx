@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MissingScreen } from "@/components/core";
+import { CardListSkeleton } from "@/components/deals/CardListSkeleton";
 import { useStream } from "@/hooks/live/useStreams";
 
 interface StreamLoaderProps {
@@ -20,5 +21,13 @@ export function StreamLoader({ streamId, screenTitle, children }: StreamLoaderPr
   const stream = useStream(streamId);
   if (stream.data) return children(stream.data);
   const notFound = { icon: CalendarX, title: t("live.missing.title"), hint: t("live.missing.hint") };
-  return <MissingScreen screenTitle={screenTitle ?? t("tabs.live")} state={stream} notFound={notFound} />;
+  return (
+    <MissingScreen
+      screenTitle={screenTitle ?? t("tabs.live")}
+      state={stream}
+      skeleton={<CardListSkeleton />}
+      offlineTitle={t("live.offline")}
+      notFound={notFound}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MissingScreen } from "@/components/core";
+import { CardListSkeleton } from "@/components/deals/CardListSkeleton";
 import { DealProvider } from "@/components/deals/DealProvider";
 import { DealDetail } from "@/components/deals/detail/DealDetail";
 import { useDeal } from "@/hooks/deals/useDeals";
@@ -20,5 +21,5 @@ export default function DealScreen(): ReactElement {
     );
   }
   const notFound = { icon: Handshake, title: t("deals.notFound.title"), hint: t("deals.notFound.hint") };
-  return <MissingScreen screenTitle={t("deals.title")} state={deal} notFound={notFound} />;
+  return <MissingScreen screenTitle={t("deals.title")} state={deal} skeleton={<CardListSkeleton />} notFound={notFound} />;
 }

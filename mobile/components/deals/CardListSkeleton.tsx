@@ -5,7 +5,7 @@ import { Skeleton } from "@/components/core";
 
 const CARD_COUNT = 3;
 
-export function LiveListSkeleton(): ReactElement {
+export function CardListSkeleton(): ReactElement {
   return (
     <Skeleton>
       <View className="gap-3 px-gutter pt-4">
