@@ -16,8 +16,14 @@ function isNextStep(deal: Deal, action: DealAction): boolean {
   return action !== "withdrawOffer";
 }
 
+interface ActionButtonsProps {
+  actions: DealAction[];
+  /** No action is filled during an upload, so that the user does not send the same step again. */
+  hasUploads?: boolean;
+}
+
 /** The first action is filled if it is the next step, and the others are outlined below it. */
-export function ActionButtons({ actions }: { actions: DealAction[] }): ReactElement {
+export function ActionButtons({ actions, hasUploads }: ActionButtonsProps): ReactElement {
   const { deal } = useDealContext();
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -25,7 +31,7 @@ export function ActionButtons({ actions }: { actions: DealAction[] }): ReactElem
         <ActionButton
           key={action}
           action={action}
-          variant={index === 0 && isNextStep(deal, action) ? "filled" : "outlined"}
+          variant={index === 0 && !hasUploads && isNextStep(deal, action) ? "filled" : "outlined"}
           className={index === 0 ? "w-full" : "max-w-full grow"}
         />
       ))}

@@ -46,7 +46,7 @@ export function DealDetail(): ReactElement {
     <>
       <PendingUploads subjectId={deal.id} />
       {footerActions[0] === "acknowledgeProof" && <NextProofCaption />}
-      <ActionButtons actions={footerActions} />
+      <ActionButtons actions={footerActions} hasUploads={hasUploads} />
     </>
   );
   return (

@@ -17,7 +17,9 @@ export function ProofMismatchNotice({ proof, isDraft }: ProofMismatchNoticeProps
   const formatMoney = useMoneyFormat();
   const { deal } = useDealContext();
   if (deal.status !== "agreed" || !isProofMismatch(deal, proof)) return null;
-  const amount = formatMoney(getExpectedPaymentMinor(deal, proof), deal.currency);
+  const expectedMinor = getExpectedPaymentMinor(deal, proof);
+  const amount = formatMoney(expectedMinor, deal.currency);
+  const title = expectedMinor < deal.dueMinor ? t("dealFields.deposit") : undefined;
   const message = t(isDraft ? "deals.proof.draftMismatch" : "deals.proof.mismatch", { amount });
-  return <Notice tone="warning" icon={TriangleAlert} message={message} />;
+  return <Notice tone="warning" icon={TriangleAlert} title={title} message={message} />;
 }
