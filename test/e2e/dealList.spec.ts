@@ -57,6 +57,7 @@ test("after a restart without a connection a deal is readable and its buttons sa
   const screen = await openDeal(buyer, deal.id);
   const { page } = buyer;
   await expect(page.getByTestId("proof").getByRole("button")).toBeEnabled();
+  await expect(page.getByTestId("deal-event")).toHaveCount(deal.eventCount);
 
   // A phone has the app's own files installed, so only those still load.
   await page.context().route(
