@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Section, Sheet } from "@/components/core";
+import { InlineLoadState } from "@/components/deals/InlineLoadState";
 import { useTrader } from "@/hooks/account/useProfiles";
 
 import { InviteSection } from "./InviteSection";
@@ -19,18 +20,20 @@ function UserRow({
 interface GuestsSheetProps {
   stream: Stream;
   requests: StageRequest[];
+  requestsError: Error | null | undefined;
   onClose(): void;
 }
 
-export function GuestsSheet({ stream, requests, onClose }: GuestsSheetProps): ReactElement {
+export function GuestsSheet({ stream, requests, requestsError, onClose }: GuestsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { stageUserIds, invitedUserIds, silencedUserIds } = stream;
   const guestIds = [...stageUserIds, ...invitedUserIds].filter((userId) => userId !== stream.hostId);
   const listedIds = [stream.hostId, ...guestIds, ...silencedUserIds, ...requests.map(({ id }) => id)];
   return (
     <Sheet isOpen title={t("live.guests.title")} onClose={onClose}>
-      {requests.length > 0 && (
+      {(requests.length > 0 || requestsError) && (
         <Section title={t("live.guests.requests")}>
+          {requestsError && <InlineLoadState error={requestsError} />}
           {requests.map(({ id: userId, ...trader }) => (
             <PersonRow
               key={userId}

@@ -10,7 +10,7 @@ import { ToolButton } from "./ToolButton";
 
 export function GuestsTool({ stream }: { stream: Stream }): ReactElement {
   const { t } = useTranslation();
-  const requests = usePendingRequests(stream.id);
+  const { data: requests = [], error } = usePendingRequests(stream.id);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -20,7 +20,14 @@ export function GuestsTool({ stream }: { stream: Stream }): ReactElement {
         badgeCount={requests.length}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <GuestsSheet stream={stream} requests={requests} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <GuestsSheet
+          stream={stream}
+          requests={requests}
+          requestsError={error}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

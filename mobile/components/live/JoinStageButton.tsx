@@ -12,7 +12,7 @@ import { StageButton } from "./StageButton";
 export function JoinStageButton({ stream }: { stream: Stream }): ReactElement | null {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const request = useOwnRequest(stream.id);
+  const request = useOwnRequest(stream.id).data;
   const requestSeat = useRequestSeat(stream.id);
   if (
     request?.state === "pending" ||

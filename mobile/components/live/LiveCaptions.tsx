@@ -1,11 +1,14 @@
 import type { Stream } from "@hatchport/domain";
+import CaptionsOff from "lucide-react-native/icons/captions-off";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useVisibleCaptions } from "@/hooks/live/useVisibleCaptions";
 import { useSession } from "@/hooks/useAppContext";
 
 import { CaptionArea } from "./CaptionArea";
 import { CaptionOverlay } from "./CaptionOverlay";
+import { FailedReadBanner } from "./FailedReadBanner";
 
 export function LiveCaptions({
   stream,
@@ -14,8 +17,9 @@ export function LiveCaptions({
   stream: Stream;
   showOriginal: boolean;
 }): ReactElement {
+  const { t } = useTranslation();
   const { userId } = useSession();
-  const captions = useVisibleCaptions(stream.id);
+  const { data: captions = [], error } = useVisibleCaptions(stream.id);
   const hasGuests = stream.stageUserIds.length > 1;
   return (
     <CaptionArea stage={stream}>
@@ -31,6 +35,7 @@ export function LiveCaptions({
           showOriginal={showOriginal || caption.speakerId === userId}
         />
       ))}
+      {error && <FailedReadBanner icon={CaptionsOff} subject={t("live.captions.title")} />}
     </CaptionArea>
   );
 }

@@ -6,14 +6,18 @@ import { useTranslation } from "react-i18next";
 import { usePendingRequests } from "@/hooks/live/useAudience";
 import { useStreamCommand } from "@/hooks/live/useStreams";
 
+import { FailedReadBanner } from "./FailedReadBanner";
 import { StageBanner } from "./StageBanner";
 
 /** Shows the host the oldest request while a seat is free. The guests sheet lists them all. */
 export function RequestBanner({ stream }: { stream: Stream }): ReactElement | null {
   const { t } = useTranslation();
-  const request = usePendingRequests(stream.id).at(0);
+  const { data: requests, error } = usePendingRequests(stream.id);
   const command = useStreamCommand(stream.id);
-  if (!request || stream.stageUserIds.length >= MAX_STAGE_SIZE) return null;
+  if (stream.stageUserIds.length >= MAX_STAGE_SIZE) return null;
+  if (error) return <FailedReadBanner icon={Hand} subject={t("live.guests.requests")} />;
+  const request = requests?.at(0);
+  if (!request) return null;
   const userId = request.id;
   return (
     <StageBanner

@@ -9,6 +9,7 @@ import { useStreamCommand } from "@/hooks/live/useStreams";
 import { useSession } from "@/hooks/useAppContext";
 
 import { CollapsibleBanner } from "./CollapsibleBanner";
+import { FailedReadBanner } from "./FailedReadBanner";
 import { StageBanner } from "./StageBanner";
 
 /** The viewer's invitation, or the state of their request to join the stage. */
@@ -16,7 +17,7 @@ export function ViewerBanner({ stream }: { stream: Stream }): ReactElement | nul
   const { t } = useTranslation();
   const { userId } = useSession();
   const command = useStreamCommand(stream.id);
-  const request = useOwnRequest(stream.id);
+  const { data: request, error } = useOwnRequest(stream.id);
   const withdrawRequest = useWithdrawSeatRequest(stream.id);
   const [dismissedRequestTime, setDismissedRequestTime] = useState<number>();
 
@@ -38,6 +39,7 @@ export function ViewerBanner({ stream }: { stream: Stream }): ReactElement | nul
       />
     );
   }
+  if (error) return <FailedReadBanner icon={Hand} subject={t("live.request.action")} />;
   if (request?.state === "pending") {
     return (
       <CollapsibleBanner

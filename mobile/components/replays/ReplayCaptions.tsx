@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { CaptionArea } from "@/components/live/CaptionArea";
 import { CaptionOverlay } from "@/components/live/CaptionOverlay";
+import { FailedReadBanner } from "@/components/live/FailedReadBanner";
 import { StageBanner } from "@/components/live/StageBanner";
 import { useReplayCaptions } from "@/hooks/replays/useReplayCaptions";
 import { useProfile } from "@/hooks/useAppContext";
@@ -50,19 +51,14 @@ export function ReplayCaptions({
             showOriginal={showOriginal}
           />
         ))}
-        {captions.hasReadFailed && (
-          <StageBanner
-            icon={CaptionsOff}
-            message={`${t("live.captions.title")} · ${t("common.loadFailed.title")}`}
-            hint={t("common.loadFailed.hint")}
-          />
-        )}
+        {captions.hasReadFailed && <FailedReadBanner icon={CaptionsOff} subject={t("live.captions.title")} />}
       </CaptionArea>
       {captions.translationError && (
         <View className="absolute inset-x-3 top-0">
           <StageBanner
             icon={Languages}
-            message={`${t("translation.unavailable")}\n${getErrorText(captions.translationError, t)}`}
+            message={t("translation.unavailable")}
+            hint={getErrorText(captions.translationError, t)}
             actions={[
               { label: t("translation.showOriginal"), onPress: onShowOriginal },
               { label: t("common.retry"), isPrimary: true, onPress: captions.retryTranslation },

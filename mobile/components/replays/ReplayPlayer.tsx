@@ -1,12 +1,15 @@
 import { findStageAt, getReplayChapters, type InventoryItem, type Stream } from "@hatchport/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import ListVideo from "lucide-react-native/icons/list-video";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OfflineBanner } from "@/components/core";
 import { CaptionModeButton, type CaptionMode } from "@/components/live/CaptionModeButton";
+import { FailedReadBanner } from "@/components/live/FailedReadBanner";
 import { PinnedItemRow } from "@/components/live/PinnedItemRow";
 import { OfferSheet } from "@/components/offers/OfferSheet";
 import { usePlayback } from "@/hooks/replays/usePlayback";
@@ -27,11 +30,12 @@ interface ReplayPlayerProps {
 }
 
 export function ReplayPlayer({ stream, storedUrl, durationMs }: ReplayPlayerProps): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { autoTranslate } = useProfile();
   const playback = usePlayback(storedUrl, durationMs);
-  const history = useStreamHistory(stream.id);
+  const { data: history = [], error: historyError } = useStreamHistory(stream.id);
   const [captionMode, setCaptionMode] = useState<CaptionMode>(autoTranslate ? "translated" : "original");
   const [offerItem, setOfferItem] = useState<InventoryItem>();
   const chapters = getReplayChapters(history);
@@ -64,6 +68,9 @@ export function ReplayPlayer({ stream, storedUrl, durationMs }: ReplayPlayerProp
       <View className="px-3 pb-3 pt-2">
         {pinnedItem && (
           <PinnedItemRow key={pinnedItem.itemId} pinnedItem={pinnedItem} onMakeOffer={startOffer} />
+        )}
+        {historyError && history.length === 0 && (
+          <FailedReadBanner icon={ListVideo} subject={t("replay.chapters")} />
         )}
         <SeekBar playback={playback} chapters={chapters} />
         <View className="flex-row items-center justify-between">

@@ -39,12 +39,12 @@ export function usePresentUsers(streamId: string): Loadable<Presence[]> {
   });
 }
 
-export function usePendingRequests(streamId: string): StageRequest[] {
-  return useLiveSource(getPendingRequestsSource(streamId)).data ?? [];
+export function usePendingRequests(streamId: string): Loadable<StageRequest[]> {
+  return useLiveSource(getPendingRequestsSource(streamId));
 }
 
-export function useOwnRequest(streamId: string): StageRequest | undefined {
-  return useLiveSource(getOwnRequestSource(streamId)).data ?? undefined;
+export function useOwnRequest(streamId: string): Loadable<StageRequest | null> {
+  return useLiveSource(getOwnRequestSource(streamId));
 }
 
 export function useRequestSeat(streamId: string): Mutation {

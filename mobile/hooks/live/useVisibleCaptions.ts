@@ -2,6 +2,7 @@ import type { Caption } from "@hatchport/domain";
 import { useEffect, useState } from "react";
 
 import { listenToNewCaptions } from "@/services/live/captionService";
+import type { Loadable } from "@/types/loadable";
 
 import { useSession } from "../useAppContext";
 
@@ -9,9 +10,10 @@ const CAPTION_DISPLAY_MS = 7000;
 const MAX_VISIBLE_CAPTIONS = 2;
 
 /** Returns the latest captions, oldest first. Each disappears a fixed time after it arrived. */
-export function useVisibleCaptions(streamId: string): Caption[] {
+export function useVisibleCaptions(streamId: string): Loadable<Caption[]> {
   const session = useSession();
   const [visibleCaptions, setVisibleCaptions] = useState<Caption[]>([]);
+  const [error, setError] = useState<Error>();
 
   useEffect(() => {
     const hideTimes = new Map<string, number>();
@@ -32,12 +34,17 @@ export function useVisibleCaptions(streamId: string): Caption[] {
       if (current.length > 0) timer = setTimeout(() => showCaptions([]), getHideTime(current[0]) - now);
     }
 
-    const unsubscribe = listenToNewCaptions(session, streamId, showCaptions);
+    function receiveCaptions(received: Caption[]): void {
+      setError(undefined);
+      showCaptions(received);
+    }
+
+    const unsubscribe = listenToNewCaptions(session, streamId, receiveCaptions, setError);
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
   }, [session, streamId]);
 
-  return visibleCaptions;
+  return { data: visibleCaptions, error };
 }

@@ -2,14 +2,14 @@ import type { ReplayCommand, StreamHistoryEntry } from "@hatchport/domain";
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { getHistorySource, sendReplayCommand } from "@/services/replays/replayService";
+import type { Loadable } from "@/types/loadable";
 
 import { usePorts } from "../useAppContext";
 import { useLiveSource } from "../useLiveSource";
 import { useSessionMutation, type Mutation } from "../useSessionMutation";
 
-/** Returns the stream's history, which is empty until it has loaded. */
-export function useStreamHistory(streamId: string): StreamHistoryEntry[] {
-  return useLiveSource(getHistorySource(streamId)).data ?? [];
+export function useStreamHistory(streamId: string): Loadable<StreamHistoryEntry[]> {
+  return useLiveSource(getHistorySource(streamId));
 }
 
 /** A playback URL can expire, and a new one restarts the player, so it lives exactly as long as its view. */

@@ -32,6 +32,7 @@ export function listenToNewCaptions(
   session: Session,
   streamId: string,
   onCaptions: (captions: Caption[]) => void,
+  onError?: (error: Error) => void,
 ): Unsubscribe {
   let initialIds: string[] | undefined;
   return listenToDocument<CaptionFeed>(doc(getStreamCollection(session, streamId, "room"), "captions"), {
@@ -40,5 +41,6 @@ export function listenToNewCaptions(
       const oldIds = (initialIds ??= captions.map(({ id }) => id));
       onCaptions(captions.filter(({ id }) => !oldIds.includes(id)));
     },
+    error: onError,
   });
 }
