@@ -1,4 +1,5 @@
 import { getDealFingerprint, verifyEventChain, type Deal, type DealEvent } from "@hatchport/domain";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,7 +30,7 @@ export function Fingerprint({ deal, events }: { deal: Deal; events: DealEvent[] 
       <Text variant="caption" color="muted">
         {t("deals.history.fingerprintHint")}
       </Text>
-      {isMismatch && <Notice tone="danger" message={t("deals.history.mismatch")} />}
+      {isMismatch && <Notice tone="danger" icon={TriangleAlert} message={t("deals.history.mismatch")} />}
     </DetailPanel>
   );
 }

@@ -36,7 +36,7 @@ export function ProblemNotice({ problem }: { problem: DealProblem }): ReactEleme
               onPress={() => setViewedIndex(index)}
               className="active:opacity-70"
             >
-              <MediaImage url={url} className="h-20 w-20 rounded-input" />
+              <MediaImage url={url} className="h-[68px] w-[68px] rounded-input" />
             </Pressable>
           ))}
         </View>
