@@ -1,10 +1,15 @@
 import { createAccount } from "../support/accounts";
 import { openDeal } from "../support/dealPage";
-import { createDeal, createUniquePdfBytes, uploadProof } from "../support/deals";
+import { createDeal, createUniquePdfBytes, readDeal, runCommandAs, uploadProof } from "../support/deals";
 import { createPdf } from "../support/sampleFiles";
 import { expect, test } from "./fixtures";
 
 const MEGABYTE = 1024 * 1024;
+
+async function createDealWithInstructions(sellerId: string, buyerId: string, text: string, currency = "EUR") {
+  const deal = await createDeal(sellerId, buyerId, { status: "agreed", currency });
+  return runCommandAs(sellerId, deal.id, { type: "setPaymentInstructions", text });
+}
 
 test("acceptance 6: a 12 MB proof is rejected, a 2 MB proof is attached, and the seller's answer pays the deal", async ({
   createTrader,
@@ -120,6 +125,42 @@ test("changed payment instructions warn the buyer, who copies the new ones", asy
   await expect(buyer.page.getByText("Check with the seller before you pay.")).toBeInViewport();
   await buyer.page.getByRole("button", { name: "Copy: Where to pay" }).click();
   await expect.poll(() => buyer.page.evaluate(() => navigator.clipboard.readText())).toBe("Account 2222");
+});
+
+test("the seller is offered the instructions last saved in an own sale in the same currency", async ({
+  createTrader,
+}) => {
+  const [seller, buyer] = [await createTrader(), await createAccount()];
+  const olderDeal = await createDealWithInstructions(seller.id, buyer.id, "Outdated account");
+  await createDealWithInstructions(seller.id, buyer.id, "Current account");
+  await createDealWithInstructions(seller.id, buyer.id, "Dollar account", "USD");
+  await createDealWithInstructions(buyer.id, seller.id, "Account of the other trader");
+  await uploadProof(olderDeal);
+  const screen = await openDeal(seller, (await createDeal(seller.id, buyer.id, { status: "agreed" })).id);
+
+  await screen.startAction("setPaymentInstructions");
+
+  await expect(screen.dialog.getByTestId("suggested-instructions")).toHaveText("Current account");
+});
+
+test("suggested payment instructions are sent only when the seller applies and saves them", async ({
+  createTrader,
+}) => {
+  const [seller, buyer] = [await createTrader(), await createAccount()];
+  await createDealWithInstructions(seller.id, buyer.id, "Account 1111");
+  const deal = await createDeal(seller.id, buyer.id, { status: "agreed" });
+  const screen = await openDeal(seller, deal.id);
+  const field = screen.getControl("textbox", "deals.paymentInstructions.title");
+  await screen.startAction("setPaymentInstructions");
+  await expect(screen.dialog).toContainText("Account 1111");
+  await expect(field).toHaveValue("");
+
+  await screen.pressButton("deals.paymentInstructions.reuse");
+  await expect(field).toHaveValue("Account 1111");
+  expect((await readDeal(deal.id)).paymentInstructions).toBeUndefined();
+
+  await screen.submitDialog("common.save");
+  expect((await readDeal(deal.id)).paymentInstructions?.text).toBe("Account 1111");
 });
 
 test("either party cancels an unpaid deal alone", async ({ createTrader }) => {

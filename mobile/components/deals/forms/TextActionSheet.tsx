@@ -7,8 +7,8 @@ import {
 } from "@hatchport/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ParseKeys } from "i18next";
-import type { PropsWithChildren, ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import type { ReactElement, ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 
@@ -80,8 +80,19 @@ const TEXT_FORMS = {
   },
 } satisfies Partial<Record<DealAction, TextForm>>;
 
+interface TextActionSheetProps extends ActionSheetProps {
+  /** Shown above the field. */
+  children?: ReactNode;
+  /** Shown below the field while it is empty. `setText` fills the field without submitting it. */
+  renderSuggestion?(setText: (text: string) => void): ReactNode;
+}
+
 /** The form of every action whose only input is one text. */
-export function TextActionSheet({ children, ...props }: PropsWithChildren<ActionSheetProps>): ReactElement {
+export function TextActionSheet({
+  children,
+  renderSuggestion,
+  ...props
+}: TextActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormat();
   const { action, deal } = props;
@@ -92,6 +103,12 @@ export function TextActionSheet({ children, ...props }: PropsWithChildren<Action
     defaultValues: { text: textForm.getInitialText?.(deal) ?? "" },
     resolver: zodResolver(z.object({ text: isRequired ? textSchema.min(1, "required") : textSchema })),
   });
+  const isEmpty = useWatch({ control: form.control, name: "text" }) === "";
+
+  function setText(text: string): void {
+    form.setValue("text", text, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <DealFormSheet
       {...props}
@@ -109,6 +126,7 @@ export function TextActionSheet({ children, ...props }: PropsWithChildren<Action
         multiline={!isSingleLine}
         autoCorrect={!textForm.isVerbatim}
       />
+      {isEmpty && renderSuggestion?.(setText)}
     </DealFormSheet>
   );
 }

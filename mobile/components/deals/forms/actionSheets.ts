@@ -4,6 +4,7 @@ import { CounterOfferSheet } from "@/components/offers/CounterOfferSheet";
 
 import { PaperSheet } from "../papers/PaperSheet";
 import { AcknowledgementSheet } from "../payment/AcknowledgementSheet";
+import { PaymentInstructionsSheet } from "../payment/PaymentInstructionsSheet";
 import { ProofRejectionSheet } from "../payment/ProofRejectionSheet";
 import { ProofSheet } from "../payment/ProofSheet";
 import { ProblemSheet } from "../shipping/ProblemSheet";
@@ -16,7 +17,7 @@ import { TextActionSheet } from "./TextActionSheet";
 export const ACTION_SHEETS: Record<FormAction, ComponentType<ActionSheetProps>> = {
   counterOffer: CounterOfferSheet,
   renewOffer: CounterOfferSheet,
-  setPaymentInstructions: TextActionSheet,
+  setPaymentInstructions: PaymentInstructionsSheet,
   setDeliveryDetails: TextActionSheet,
   uploadProof: ProofSheet,
   acknowledgeProof: AcknowledgementSheet,
