@@ -63,9 +63,12 @@ export type SheetOrigin = "morphMarket" | "hatchport" | "custom";
 const REPEATABLE_FIELDS: SheetField[] = ["photos", "listed", "privateNote"];
 /** Vague names, which get their field only if no other header names it. */
 const FALLBACK_KEYS = ["category", "name", "year", "id", "code", "state", "stock"];
-const PRIVATE_HEADER = /wholesale|priva[td]|prive|prywat|mayorista|grosshandel|grossiste|ingrosso|atacado|groothandel|hurtow|卸|批发/;
+const PRIVATE_HEADER =
+  /wholesale|priva[td]|prive|prywat|mayorista|grosshandel|grossiste|ingrosso|atacado|groothandel|hurtow|卸|批发/;
 const MORPH_MARKET_KEYS = ["title", "animalid", "maturity", "traits", "photourls", "mmurl"];
 const MIN_MORPH_MARKET_KEY_COUNT = 2;
+/** The columns that `formatInventorySheet` derives from an item's stock and deals. They are not read back. */
+const DERIVED_EXPORT_KEYS = ["reserved", "status"];
 
 const findHeaderName = createVocabulary(HEADER_NAMES);
 
@@ -86,7 +89,7 @@ export function findHeaderField(header: string): SheetField | undefined {
 export function detectSheetOrigin(headers: string[]): SheetOrigin {
   const keys = headers.map(toVocabularyKey);
   const keyCount = MORPH_MARKET_KEYS.filter((key) => keys.includes(key)).length;
-if (keys.includes("category") && keyCount >= MIN_MORPH_MARKET_KEY_COUNT) return "morphMarket";
+  if (keys.includes("category") && keyCount >= MIN_MORPH_MARKET_KEY_COUNT) return "morphMarket";
   return keys.some((key) => findHeaderName(key) === "itemId") ? "hatchport" : "custom";
 }
 
@@ -114,6 +117,15 @@ export function mapColumns(headers: string[], samples: string[], mapping: Column
   const claimOrder = [...columns.filter((column) => !isFallback(column)), ...columns.filter(isFallback)];
   for (const column of claimOrder) column.field = claimField(column);
   return columns;
+}
+
+/** Returns the columns whose values an import loses. The derived columns of an export are not among them. */
+export function findUnusedColumns(columns: SheetColumn[]): SheetColumn[] {
+  const origin = detectSheetOrigin(columns.map(({ header }) => header));
+  const derivedKeys = origin === "hatchport" ? DERIVED_EXPORT_KEYS : [];
+  return columns.filter(
+    ({ header, field, sample }) => !field && sample !== "" && !derivedKeys.includes(toVocabularyKey(header)),
+  );
 }
 
 /** Returns `mapping` with `field` assigned to one column, and taken from any other that may not share it. */

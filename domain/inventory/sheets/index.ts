@@ -1,4 +1,11 @@
-export { assignColumn, SHEET_FIELDS, type ColumnMapping, type SheetColumn, type SheetField } from "./columns";
+export {
+  assignColumn,
+  findUnusedColumns,
+  SHEET_FIELDS,
+  type ColumnMapping,
+  type SheetColumn,
+  type SheetField,
+} from "./columns";
 export type { DateOrder } from "./dates";
 export * from "./formatInventorySheet";
 export * from "./planImport";

@@ -1,4 +1,5 @@
 import {
+  findUnusedColumns,
   formatCsv,
   formatInventorySheet,
   ITEM_SEXES,
@@ -74,6 +75,23 @@ test("an export imports back unchanged, in any pair of languages", () => {
     }),
     { seed: 8, numRuns: 300 },
   );
+});
+
+function findUnusedHeaders(text: string) {
+  const { columns } = parseInventorySheet(text, { currency: "USD", locale: "en" });
+  return findUnusedColumns(columns).map(({ header }) => header);
+}
+
+test("an export has no unused columns", () => {
+  expect(findUnusedHeaders(formatInventorySheet([buildItem("owner")], new Map(), "en"))).toEqual([]);
+});
+
+test("a column that the user added to an export is unused", () => {
+  expect(findUnusedHeaders("Species,Reserved,Hatchport ID,Rack\nBoa,0,item1,R2")).toEqual(["Rack"]);
+});
+
+test("a Reserved column in a custom sheet is unused", () => {
+  expect(findUnusedHeaders("Species,Price,Reserved\nBoa,200,1")).toEqual(["Reserved"]);
 });
 
 test.each(["=SUM(A1)", "+1", "-1", "@a", " =1", "=A1\n+B1", "007", "26-04", "9400111899223856928499"])(

@@ -1,4 +1,9 @@
-import type { ImportOutcome, InventorySheet, PlannedRow } from "@hatchport/domain";
+import {
+  findUnusedColumns,
+  type ImportOutcome,
+  type InventorySheet,
+  type PlannedRow,
+} from "@hatchport/domain";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -43,7 +48,7 @@ function CountTile({
 export function ImportSummary({ sheet, plan }: { sheet: InventorySheet; plan: PlannedRow[] }): ReactElement {
   const { t } = useTranslation();
   const skippedCount = sheet.problems.filter(({ scope }) => scope === "row").length;
-  const unusedColumnCount = sheet.columns.filter(({ field, sample }) => !field && sample).length;
+  const unusedColumnCount = findUnusedColumns(sheet.columns).length;
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
