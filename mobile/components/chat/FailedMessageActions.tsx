@@ -24,12 +24,14 @@ export function FailedMessageActions({ message }: { message: Message }): ReactEl
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-4 py-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-1.5 py-2">
       <Text variant="caption" color="danger" className="text-right">
         {minutes > 0 ? t("errors.rateLimited", { minutes }) : t("chat.status.failed")}
       </Text>
-      <InlineAction label={t("common.retry")} onPress={() => retry.mutate(message)} />
-      <InlineAction label={t("common.delete")} color="secondary" onPress={confirmDiscard} />
+      <View className="flex-row gap-4">
+        <InlineAction label={t("common.retry")} onPress={() => retry.mutate(message)} />
+        <InlineAction label={t("common.delete")} color="secondary" onPress={confirmDiscard} />
+      </View>
     </View>
   );
 }

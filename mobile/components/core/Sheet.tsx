@@ -52,7 +52,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={requestClose}
-          className={clsx(layout === "form" && "grow")}
+          className={clsx("web:outline-none", layout === "form" && "grow")}
           style={{ height: insets.top + 24 }}
         />
         <View

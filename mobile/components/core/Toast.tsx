@@ -50,7 +50,11 @@ export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
       >
         <IconDisc icon={icon} tone={tone} size={36} />
         <View className="flex-1">
-          {toast.title ? <Text variant="strong">{toast.title}</Text> : null}
+          {toast.title ? (
+            <Text variant="strong" numberOfLines={1}>
+              {toast.title}
+            </Text>
+          ) : null}
           <Text variant="detail" color="secondary" numberOfLines={toast.isError ? undefined : 2}>
             {toast.message}
           </Text>

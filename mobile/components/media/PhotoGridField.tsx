@@ -64,7 +64,11 @@ export function PhotoGridField<Photo extends PhotoValue>({
   }
 
   return (
-    <FieldFrame {...fieldProps} error={picker.error ?? fieldProps.error}>
+    <FieldFrame
+      {...fieldProps}
+      hint={hasMediaStore ? fieldProps.hint : undefined}
+      error={picker.error ?? fieldProps.error}
+    >
       <View className="-m-1 flex-row flex-wrap">
         {urls.map((url, index) => (
           <View key={index} className={CELL_CLASS}>

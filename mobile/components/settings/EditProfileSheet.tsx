@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, Sheet } from "@/components/core";
+import { Button, ErrorNotice, Sheet } from "@/components/core";
 import { useUpdateProfile } from "@/hooks/account/useProfiles";
 import { useProfile } from "@/hooks/useAppContext";
 
@@ -13,7 +13,7 @@ import { ProfileFields } from "./ProfileFields";
 export function EditProfileSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { displayName, country, language } = useProfile();
-  const updateProfile = useUpdateProfile();
+  const updateProfile = useUpdateProfile({ hasInlineError: true });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName, country, language },
@@ -26,12 +26,15 @@ export function EditProfileSheet({ onClose }: { onClose(): void }): ReactElement
       onClose={onClose}
       hasUnsavedInput={formState.isDirty}
       footer={
-        <Button
-          requiresConnection
-          label={t("common.save")}
-          isLoading={updateProfile.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorNotice error={updateProfile.error} />
+          <Button
+            requiresConnection
+            label={t("common.save")}
+            isLoading={updateProfile.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <ProfileFields control={control} />

@@ -39,6 +39,6 @@ export function useCreateProfile(): Mutation<ProfileFormValues> {
   return useSessionMutation(createProfile);
 }
 
-export function useUpdateProfile(): Mutation<Partial<ProfileSettings>> {
-  return useSessionMutation(updateProfile);
+export function useUpdateProfile(options?: { hasInlineError: boolean }): Mutation<Partial<ProfileSettings>> {
+  return useSessionMutation(updateProfile, options);
 }

@@ -10,7 +10,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, IconButton, Notice, Screen } from "@/components/core";
-import { PendingUploads } from "@/components/media/PendingUploads";
 import { usePrivateNote } from "@/hooks/inventory/useItem";
 import type { ItemDeletion } from "@/hooks/inventory/useItemDeletion";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -18,6 +17,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { ShareItemsSheet } from "../bulk/ShareItemsSheet";
 import { DeletionRefusalSheet } from "../DeletionRefusalSheet";
 import { ItemOverview } from "./ItemOverview";
+import { PendingItemPhotos } from "./PendingItemPhotos";
 
 interface OwnItemScreenProps {
   item: InventoryItem;
@@ -67,7 +67,7 @@ export function OwnItemScreen({ item, deletion }: OwnItemScreenProps): ReactElem
       {!isSold && !item.listed && (
         <Notice tone="neutral" icon={EyeOff} message={t("inventory.details.unlistedNotice")} />
       )}
-      <PendingUploads subjectId={item.id} />
+      <PendingItemPhotos itemId={item.id} />
       <ItemOverview item={item} />
       {privateNote ? (
         <Notice tone="warning" icon={Lock} title={t("inventory.fields.privateNote")} message={privateNote} />
