@@ -2,6 +2,7 @@ import { toTraderSummary, type Stream } from "@hatchport/domain";
 import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import * as presenceService from "@/services/live/presenceService";
 import * as listeners from "@/services/sync/listen";
 
 import { ENDED_STREAM, LIVE_STREAM, USER } from "./support/fixtures";
@@ -66,6 +67,7 @@ test("the host is told of a failed read of the requests", async () => {
 });
 
 test("the guests sheet reports a failed read of the requests", async () => {
+  spies.push(jest.spyOn(presenceService, "listPresentUsers").mockResolvedValue([]));
   await renderApp(`/stream/${OWN_STREAM.id}`, ONLINE);
 
   fireEvent.press(screen.getByRole("button", { name: "Guests" }));
