@@ -34,6 +34,8 @@ export class MessageFeed {
   private window = EMPTY_WINDOW;
   private newestPage = EMPTY_WINDOW;
   private isLoadingPage = false;
+  /** Outlasts paging, because the newest messages stay out of date until the listener recovers. */
+  private listenerError: Error | undefined;
 
   constructor(
     private readonly session: Session,
@@ -45,7 +47,10 @@ export class MessageFeed {
   start(): Unsubscribe {
     return this.recentMessages.start({
       next: (messages) => this.applyNewestPage(messages),
-      error: (error) => this.state.setState({ error }),
+      error: (error) => {
+        this.listenerError = error;
+        this.state.setState({ error });
+      },
     });
   }
 
@@ -99,11 +104,13 @@ export class MessageFeed {
 
   private applyNewestPage(messages: Message[]): void {
     this.newestPage = { messages, hasOlder: mayHaveOlder(messages), hasNewer: false };
-    if (!this.window.hasNewer) this.setWindow(mergeNewestPage(this.window, messages) ?? this.newestPage);
+    this.listenerError = undefined;
+    if (this.window.hasNewer) this.state.setState({ error: undefined });
+    else this.setWindow(mergeNewestPage(this.window, messages) ?? this.newestPage);
   }
 
   private setWindow(window: MessageWindow): void {
     this.window = { ...window, messages: reuseEqualRows(this.state.getState().messages, window.messages) };
-    this.state.setState({ ...this.window, error: undefined });
+    this.state.setState({ ...this.window, error: this.listenerError });
   }
 }

@@ -1,7 +1,8 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { MESSAGE_PAGE_SIZE } from "@/services/chat/messageQueries";
 import { MAX_WINDOW_SIZE } from "@/services/chat/messageWindow";
+import { RecentMessages } from "@/services/chat/recentMessages";
 
 import { createChat, enqueueText, readServerMessages } from "../../support/chats";
 import { listBodies, startFeed } from "../../support/messageFeeds";
@@ -28,6 +29,21 @@ test("older pages stay loaded when a new message arrives", async () => {
   await enqueueText(sender, conversationId, "New");
 
   await expect.poll(getBodies).toEqual([...listBodies("Message", 50), "New"]);
+});
+
+test("loading an older page keeps the listener's error", async () => {
+  const startSpy = vi.spyOn(RecentMessages.prototype, "start");
+  const { feed, getBodies } = await openFeed(50);
+  const [observer] = startSpy.mock.lastCall;
+  const stopListener = startSpy.mock.results.at(-1).value;
+  const error = new Error("The listener failed");
+  stopListener();
+  observer.error(error);
+
+  await feed.loadOlderPage();
+
+  expect(getBodies()).toHaveLength(50);
+  expect(feed.state.getState().error).toBe(error);
 });
 
 test("no message is skipped when more than a page arrived while offline", async () => {
