@@ -1,1 +1,1 @@
-export { RootNavigator as default } from "@/components/shell/RootNavigator";
+export { AccountNavigator as default } from "@/components/shell/AccountNavigator";

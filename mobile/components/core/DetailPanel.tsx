@@ -3,12 +3,12 @@ import { View } from "react-native";
 
 import { Text } from "./Text";
 
-/** A grey panel of `DetailRow`s. */
+/** A grey panel of `LabeledValue`s. */
 export function DetailPanel({ children }: { children: ReactNode }): ReactElement {
   return <View className="gap-2 rounded-input bg-field p-3">{children}</View>;
 }
 
-export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+export function LabeledValue({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-4">
       <Text variant="detail" color="muted">

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { DetailPanel, DetailRow } from "@/components/core";
+import { DetailPanel, LabeledValue } from "@/components/core";
 import { useDealTranslation } from "@/hooks/deals/useDealTranslation";
 import type { DealDetail } from "@/utils/dealDetails";
 
@@ -22,7 +22,7 @@ export function DetailList({ details }: { details: DealDetail[] }): ReactElement
         if (isTranslatable)
           return <LabeledText key={label} label={label} text={translation.getText(value)} />;
         if (value.length > MAX_INLINE_LENGTH) return <LabeledText key={label} label={label} text={value} />;
-        return <DetailRow key={label} label={label} value={value} />;
+        return <LabeledValue key={label} label={label} value={value} />;
       })}
       <DealTranslationToggle translation={translation} />
     </DetailPanel>

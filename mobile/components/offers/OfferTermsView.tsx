@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DetailPanel, DetailRow, InlineAction, Notice } from "@/components/core";
+import { DetailPanel, LabeledValue, InlineAction, Notice } from "@/components/core";
 import { DealTranslationToggle } from "@/components/deals/DealTranslationToggle";
 import { LabeledText } from "@/components/deals/LabeledText";
 import { useDealContext } from "@/hooks/deals/useDealContext";
@@ -74,11 +74,11 @@ export function OfferTermsView({ terms, previousTerms, isCurrent }: OfferTermsVi
         <DetailPanel>
           {deposit && (
             <>
-              <DetailRow
+              <LabeledValue
                 label={t("dealFields.deposit")}
                 value={formatMoney(deposit.amountMinor, deal.currency)}
               />
-              <DetailRow
+              <LabeledValue
                 label={t("dealFields.balanceDueOn")}
                 value={formatCalendarDate(deposit.balanceDueOn, language)}
               />

@@ -6,7 +6,7 @@ import type { FileSource, PickerAsset } from "@/types/pickedFile";
 import { pickDocuments } from "./pickDocuments";
 import { pickLibraryPhotos } from "./pickLibraryPhotos";
 
-async function takePhoto(): Promise<PickerAsset[]> {
+async function capturePhoto(): Promise<PickerAsset[]> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) throw new AppError("photoCameraDenied", "The camera permission is denied");
   const { assets } = await launchCameraAsync({ mediaTypes: ["images"] });
@@ -17,7 +17,7 @@ async function takePhoto(): Promise<PickerAsset[]> {
 export function pickAssets(source: FileSource, maxCount: number): Promise<PickerAsset[]> {
   switch (source) {
     case "camera":
-      return takePhoto();
+      return capturePhoto();
     case "library":
       return pickLibraryPhotos(maxCount);
     case "documents":

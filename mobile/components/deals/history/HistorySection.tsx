@@ -10,7 +10,7 @@ import { useDealContext } from "@/hooks/deals/useDealContext";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { DealLogView } from "../DealLogView";
-import { SectionCard } from "../detail/SectionCard";
+import { DealSection } from "../detail/DealSection";
 import { EventRow } from "./EventRow";
 import { Fingerprint } from "./Fingerprint";
 
@@ -43,11 +43,11 @@ export function HistorySection(): ReactElement {
   const { deal, events } = useDealContext();
   const isIncomplete = events.data !== undefined && events.data.length < deal.eventCount;
   return (
-    <SectionCard icon={Clock} title={t("deals.history.title")}>
+    <DealSection icon={Clock} title={t("deals.history.title")}>
       {isIncomplete && !isOnline && <Notice tone="neutral" message={t("deals.history.incomplete")} />}
       <DealLogView>{(data) => <EventLog events={data} />}</DealLogView>
       <Fingerprint deal={deal} events={events.data} />
       <ExportRecordButton deal={deal} />
-    </SectionCard>
+    </DealSection>
   );
 }

@@ -9,7 +9,7 @@ import { useDealContext } from "@/hooks/deals/useDealContext";
 
 import { ActionButton } from "../actions/ActionButton";
 import { ExternalLink } from "../detail/ExternalLink";
-import { SectionCard } from "../detail/SectionCard";
+import { DealSection } from "../detail/DealSection";
 import { PaperRow } from "./PaperRow";
 
 /** The shared checklist of a cross-border deal. */
@@ -18,7 +18,7 @@ export function PapersSection(): ReactElement | null {
   const { deal, availableActions } = useDealContext();
   if (deal.papers.length === 0 && !availableActions.includes("addPaper")) return null;
   return (
-    <SectionCard icon={FileText} title={t("record.sections.papers")}>
+    <DealSection icon={FileText} title={t("record.sections.papers")}>
       {deal.papers.map((paper) => (
         <PaperRow key={paper.id} paper={paper} />
       ))}
@@ -29,6 +29,6 @@ export function PapersSection(): ReactElement | null {
         </Text>
         <ExternalLink label={t("deals.papers.checklist")} url={CITES_CHECKLIST_URL} />
       </View>
-    </SectionCard>
+    </DealSection>
   );
 }

@@ -8,7 +8,7 @@ import { useDealContext } from "@/hooks/deals/useDealContext";
 import { useMoneyFormat } from "@/hooks/useMoneyFormat";
 
 import { InstructionsBlock } from "../detail/InstructionsBlock";
-import { SectionCard } from "../detail/SectionCard";
+import { DealSection } from "../detail/DealSection";
 import { LabeledText } from "../LabeledText";
 import { ProofList } from "./ProofList";
 
@@ -41,7 +41,7 @@ export function PaymentSection(): ReactElement | null {
   const { paidMinor, dueMinor, refund } = deal;
   if (deal.status !== "agreed" && deal.proofCount === 0) return null;
   return (
-    <SectionCard icon={Banknote} title={t("deals.payment")}>
+    <DealSection icon={Banknote} title={t("deals.payment")}>
       <DetailPanel>
         <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           <AmountColumn
@@ -73,6 +73,6 @@ export function PaymentSection(): ReactElement | null {
       </DetailPanel>
       {deal.status === "agreed" && <InstructionsBlock field="paymentInstructions" />}
       {deal.proofCount > 0 && <ProofList />}
-    </SectionCard>
+    </DealSection>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DetailPanel, DetailRow, IconButton } from "@/components/core";
+import { DetailPanel, LabeledValue, IconButton } from "@/components/core";
 import { useDealContext } from "@/hooks/deals/useDealContext";
 import { useDealDetailContext } from "@/hooks/deals/useDealDetailContext";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -16,7 +16,7 @@ import { getShipmentDetails } from "@/utils/dealDetails";
 import { ActionButton } from "../actions/ActionButton";
 import { ExternalLink } from "../detail/ExternalLink";
 import { InstructionsBlock } from "../detail/InstructionsBlock";
-import { SectionCard } from "../detail/SectionCard";
+import { DealSection } from "../detail/DealSection";
 import { DetailList } from "../DetailList";
 
 function ShipmentBlock({ shipment }: { shipment: Shipment }): ReactElement {
@@ -53,15 +53,18 @@ export function ShippingSection(): ReactElement | null {
     (status === "agreed" || status === "paid") && !deal.parties[deal.sellerId].isDeleted;
   if (!isAwaitingShipment && !shipment) return null;
   return (
-    <SectionCard icon={Truck} title={t("deals.shipping.title")}>
+    <DealSection icon={Truck} title={t("deals.shipping.title")}>
       {shipment && <ShipmentBlock shipment={shipment} />}
       {shipDate?.isConfirmed && (
         <DetailPanel>
-          <DetailRow label={t("dealFields.shipDate")} value={formatCalendarDate(shipDate.date, language)} />
+          <LabeledValue
+            label={t("dealFields.shipDate")}
+            value={formatCalendarDate(shipDate.date, language)}
+          />
         </DetailPanel>
       )}
       {(isAwaitingShipment || deliveryDetails) && <InstructionsBlock field="deliveryDetails" />}
       {status === "paid" && !shipDate && <ActionButton action="proposeShipDate" />}
-    </SectionCard>
+    </DealSection>
   );
 }

@@ -7,7 +7,7 @@ import { ChipRow } from "@/components/core";
 import { useSpeciesNames } from "@/hooks/inventory/useInventory";
 import type { InventoryFilter, ItemSort, StatusFilter } from "@/services/inventory/inventoryQueries";
 
-import { FilterChip } from "./FilterChip";
+import { SelectChip } from "./SelectChip";
 
 const STATUS_FILTERS: StatusFilter[] = [...ITEM_STATUSES, "unlisted"];
 const SORTS: ItemSort[] = ["recent", "name", "priceAscending", "priceDescending", "youngest", "oldest"];
@@ -24,20 +24,20 @@ export function InventoryFilters({ filter, onChange }: InventoryFiltersProps): R
   const allOption = { value: "" as const, label: t("inventory.all") };
   return (
     <ChipRow>
-      <FilterChip
+      <SelectChip
         title={t("inventory.fields.species")}
         options={[allOption, ...speciesNames.map((value) => ({ value, label: value }))]}
         value={filter.species}
         onOpen={() => setNeedsSpecies(true)}
         onChange={(species) => onChange({ species: species || undefined })}
       />
-      <FilterChip
+      <SelectChip
         title={t("inventory.fields.sex")}
         options={[allOption, ...ITEM_SEXES.map((value) => ({ value, label: t(`inventory.sex.${value}`) }))]}
         value={filter.sex}
         onChange={(sex) => onChange({ sex: sex || undefined })}
       />
-      <FilterChip
+      <SelectChip
         title={t("inventory.fields.status")}
         options={[
           allOption,
@@ -46,7 +46,7 @@ export function InventoryFilters({ filter, onChange }: InventoryFiltersProps): R
         value={filter.status}
         onChange={(status) => onChange({ status: status || undefined })}
       />
-      <FilterChip
+      <SelectChip
         title={t("inventory.sort.title")}
         icon={ArrowDownUp}
         options={SORTS.map((value) => ({ value, label: t(`inventory.sort.${value}`) }))}

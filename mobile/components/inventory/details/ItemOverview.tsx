@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DetailPanel, DetailRow, LinkedText, Text, Title } from "@/components/core";
+import { DetailPanel, LabeledValue, LinkedText, Text, Title } from "@/components/core";
 import { useItemTexts } from "@/hooks/inventory/useItemTexts";
 import { useProfile } from "@/hooks/useAppContext";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -51,7 +51,7 @@ export function ItemOverview({ item }: { item: InventoryItem }): ReactElement {
       <ItemDescription item={item} />
       <DetailPanel>
         {details.map(([field, value]) =>
-          value ? <DetailRow key={field} label={t(`inventory.fields.${field}`)} value={value} /> : null,
+          value ? <LabeledValue key={field} label={t(`inventory.fields.${field}`)} value={value} /> : null,
         )}
       </DetailPanel>
     </>

@@ -4,13 +4,13 @@ import { View } from "react-native";
 
 import { Card, Icon, Text } from "@/components/core";
 
-interface SectionCardProps {
+interface DealSectionProps {
   icon: LucideIcon;
   title: string;
   children: ReactNode;
 }
 
-export function SectionCard({ icon, title, children }: SectionCardProps): ReactElement {
+export function DealSection({ icon, title, children }: DealSectionProps): ReactElement {
   return (
     <Card role="region" aria-label={title} className="gap-3 p-3.5">
       <View className="flex-row items-center gap-2">

@@ -4,21 +4,21 @@ import { useState, type ReactElement } from "react";
 
 import { Chip, SelectSheet, type SelectProps } from "@/components/core";
 
-interface FilterChipProps<Value extends string> extends SelectProps<Value> {
+interface SelectChipProps<Value extends string> extends SelectProps<Value> {
   title: string;
   icon?: LucideIcon;
   onOpen?(): void;
 }
 
 /** A chip that opens a list of options. It shows `title` while the first option, the default, is chosen. */
-export function FilterChip<Value extends string>({
+export function SelectChip<Value extends string>({
   title,
   icon,
   onOpen,
   options,
   value = options[0].value,
   onChange,
-}: FilterChipProps<Value>): ReactElement {
+}: SelectChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const isActive = value !== options[0].value;
   const valueLabel = options.find((option) => option.value === value)?.label ?? value;

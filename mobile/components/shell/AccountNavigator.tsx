@@ -43,7 +43,7 @@ function AccountRoutes({ status }: Pick<AccountState, "status">): ReactElement {
 }
 
 /** Provides the account to every route. */
-export function RootNavigator(): ReactElement | null {
+export function AccountNavigator(): ReactElement | null {
   const account = useAccountState();
   const session = "session" in account ? account.session : undefined;
   const profile = "profile" in account ? account.profile : undefined;
