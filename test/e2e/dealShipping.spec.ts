@@ -90,8 +90,7 @@ test("a party's own paper can be added and removed", async ({ createTrader }) =>
   await screen.submitDialog("common.save");
 
   await seller.page.getByRole("button", { name: "Edit: Feeding record" }).click();
-  // React Native for Web stacks modals as their animations end. The `dialog` role marks the end of the sheet's.
-  await screen.getControl("button", "deals.actions.removePaper", screen.dialog).click();
+  await screen.startAction("removePaper");
   // The sheet below the confirmation has a button of the same name.
   await expect(seller.page.getByRole("dialog").last()).toContainText("Remove this paper?");
   await screen.submitDialog("deals.actions.removePaper");
