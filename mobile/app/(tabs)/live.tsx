@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, EmptyState, FLOATING_BUTTON_CLEARANCE, List, LoadableView } from "@/components/core";
-import { CardListSkeleton } from "@/components/deals/CardListSkeleton";
+import { Button, CardListSkeleton, EmptyState, FLOATING_BUTTON_CLEARANCE, List, LoadableView } from "@/components/core";
 import { LiveListItem } from "@/components/live/LiveListItem";
 import { useLiveList, type LiveListRow } from "@/hooks/live/useLiveList";
 

@@ -5,8 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Icon, ListRow, Text } from "@/components/core";
-import { InlineLoadState } from "@/components/deals/InlineLoadState";
+import { Card, Icon, InlineLoadState, ListRow, Text } from "@/components/core";
 import { useClientNote } from "@/hooks/clients/useClientNotes";
 
 import { ClientNoteSheet } from "./ClientNoteSheet";

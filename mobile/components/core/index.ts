@@ -1,6 +1,7 @@
 export * from "./Avatar";
 export * from "./Button";
 export * from "./Card";
+export * from "./CardListSkeleton";
 export * from "./Chips";
 export * from "./DateField";
 export * from "./DetailPanel";
@@ -11,6 +12,7 @@ export * from "./FloatingButton";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./InlineAction";
+export * from "./InlineLoadState";
 export * from "./KeyboardAvoider";
 export * from "./LinkedText";
 export * from "./List";

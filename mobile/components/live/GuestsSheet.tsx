@@ -2,8 +2,7 @@ import { MAX_STAGE_SIZE, type StageRequest, type Stream } from "@hatchport/domai
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Section, Sheet } from "@/components/core";
-import { InlineLoadState } from "@/components/deals/InlineLoadState";
+import { InlineLoadState, Section, Sheet } from "@/components/core";
 import { useTrader } from "@/hooks/account/useProfiles";
 
 import { InviteSection } from "./InviteSection";

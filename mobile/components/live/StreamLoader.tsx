@@ -3,8 +3,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MissingScreen } from "@/components/core";
-import { CardListSkeleton } from "@/components/deals/CardListSkeleton";
+import { CardListSkeleton, MissingScreen } from "@/components/core";
 import { useStream } from "@/hooks/live/useStreams";
 
 interface StreamLoaderProps {

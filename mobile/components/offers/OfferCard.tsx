@@ -6,12 +6,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Card, Icon, Skeleton, StatusPill, Text, type Tone } from "@/components/core";
+import { Card, Icon, InlineLoadState, Skeleton, StatusPill, Text, type Tone } from "@/components/core";
 import { ActionButtons } from "@/components/deals/actions/ActionButtons";
 import { OFFER_ACTIONS } from "@/components/deals/actions/actionPlacement";
 import { DealProvider } from "@/components/deals/DealProvider";
 import { DealStatusPill } from "@/components/deals/DealStatusPill";
-import { InlineLoadState } from "@/components/deals/InlineLoadState";
 import { StaleDealNotice } from "@/components/deals/StaleDealNotice";
 import { TitleBand } from "@/components/deals/TitleBand";
 import { useDealContext } from "@/hooks/deals/useDealContext";

@@ -3,8 +3,7 @@ import Handshake from "lucide-react-native/icons/handshake";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MissingScreen } from "@/components/core";
-import { CardListSkeleton } from "@/components/deals/CardListSkeleton";
+import { CardListSkeleton, MissingScreen } from "@/components/core";
 import { DealProvider } from "@/components/deals/DealProvider";
 import { DealDetail } from "@/components/deals/detail/DealDetail";
 import { useDeal } from "@/hooks/deals/useDeals";

@@ -3,8 +3,10 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Notice, Spinner } from "@/components/core";
 import { useIsOnline } from "@/hooks/useIsOnline";
+
+import { Notice } from "./Notice";
+import { Spinner } from "./Spinner";
 
 interface InlineLoadStateProps {
   error: Error | null | undefined;

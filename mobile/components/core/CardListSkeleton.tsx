@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Skeleton } from "@/components/core";
+import { Skeleton } from "./Skeleton";
 
 const CARD_COUNT = 3;
 
