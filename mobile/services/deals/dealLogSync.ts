@@ -22,14 +22,15 @@ const STORED_LOGS: LocalCollection<DealLogLength> = { name: "dealLogs", getSortK
 export function listOutdatedLogs({ store }: Session): Promise<DealLogLength[]> {
   return store.executeSql(
     `SELECT deal.id, deal.data->>'eventCount' AS eventCount
-     FROM documents AS deal LEFT JOIN documents AS log ON log.collection = ? AND log.id = deal.id
-     WHERE deal.collection = ? AND eventCount > coalesce(log.sort_key, 0) AND (
+     FROM documents AS deal INDEXED BY deal_summaries
+     LEFT JOIN documents AS log ON log.collection = ? AND log.id = deal.id
+     WHERE deal.collection = 'deals' AND eventCount > coalesce(log.sort_key, 0) AND (
        log.id IS NOT NULL
        OR deal.data->>'status' IN (SELECT value FROM json_each(?))
        OR deal.data->>'$.refund.state' <> 'received'
        OR deal.id IN (SELECT id FROM documents WHERE collection = ? ORDER BY sort_key DESC LIMIT ?))
      ORDER BY deal.sort_key DESC`,
-    [STORED_LOGS.name, DEALS.name, JSON.stringify(ACTIVE_DEAL_STATUSES), DEALS.name, RECENT_DEAL_COUNT],
+    [STORED_LOGS.name, JSON.stringify(ACTIVE_DEAL_STATUSES), DEALS.name, RECENT_DEAL_COUNT],
   );
 }
 

@@ -35,7 +35,7 @@ export interface DealCounts {
 
 /** Returns a SQL expression that is 1 when the array `field` contains the bound user id. */
 function buildContainsUser(field: "waitingOnIds" | "archivedByIds"): string {
-  return `EXISTS (SELECT 1 FROM json_each(data, '$.${field}') WHERE value = ?)`;
+  return `EXISTS (SELECT 1 FROM json_each(data->>'${field}') WHERE value = ?)`;
 }
 
 /** Lists the stored deals, the one with the latest event first. */
@@ -70,8 +70,8 @@ export async function countDealsByStatus({
     `SELECT data->>'status' AS status, count(*) AS dealCount,
        sum(${buildContainsUser("waitingOnIds")}) AS waitingCount,
        sum(${buildContainsUser("archivedByIds")}) AS archivedCount
-     FROM documents WHERE collection = ? GROUP BY 1`,
-    [userId, userId, DEALS.name],
+     FROM documents INDEXED BY deal_summaries WHERE collection = 'deals' GROUP BY 1`,
+    [userId, userId],
   );
   const entries = DEAL_STATUSES.map((status) => {
     const {
