@@ -195,7 +195,7 @@ test("a message past the hourly limit stays on the device with the cause", async
   await sendText(sender.page, "Hello");
 
   await expect(sender.page.getByTestId("message")).toContainText(
-    /Hello.*hourly limit\. Try again in \d+ min/,
+    /Hello.*hourly limit\. Try again in \d+\smin/,
   );
 });
 

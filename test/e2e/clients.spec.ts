@@ -60,7 +60,13 @@ test("a breeder sees what is due, keeps a note, finds the client by it and expor
 
   await test.step("totals", async () => {
     await page.goto("/clients");
-    await expect(page.getByTestId("client-row")).toHaveText([/Jonas Müller/, /Haruto Sato/]);
+    const rows = page.getByTestId("client-row");
+    await expect(rows).toHaveCount(2);
+    // FlashList keeps rows in the DOM in the order of their arrival, so only positions show the sort order.
+    const getRowTop = async (name: string) => (await rows.filter({ hasText: name }).boundingBox())!.y;
+    await expect(async () => {
+      expect(await getRowTop("Jonas Müller")).toBeLessThan(await getRowTop("Haruto Sato"));
+    }).toPass();
     await expect(page.getByTestId("balance-receivable")).toHaveText("Owed to you46,000 JPY");
     await expect(page.getByTestId("balance-payable")).toHaveText("You owe460.00 EUR");
   });
