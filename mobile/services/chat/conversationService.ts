@@ -51,11 +51,11 @@ export async function listChats(session: Session, searchText: string, limit: num
 
 export async function countUnreadChats({ store, userId }: Session): Promise<number> {
   const [{ chatCount }] = await store.executeSql<{ chatCount: number }>(
-    `SELECT count(*) AS chatCount FROM documents
+    `SELECT count(*) AS chatCount FROM documents INDEXED BY conversation_summaries
      LEFT JOIN documents AS marker ON marker.collection = ? AND marker.id = documents.id
-     WHERE documents.collection = ? AND documents.data->>? > coalesce(marker.data->>'readCount', 0)
-     AND ${IS_NOT_BLOCKED}`,
-    [READ_MARKERS.name, CONVERSATIONS.name, `$.receivedCounts."${userId}"`],
+     WHERE documents.collection = 'conversations'
+     AND documents.data->>'receivedCounts'->>? > coalesce(marker.data->>'readCount', 0) AND ${IS_NOT_BLOCKED}`,
+    [READ_MARKERS.name, `$."${userId}"`],
   );
   return chatCount;
 }

@@ -87,9 +87,9 @@ export function listItems(
 /** Lists the species in the user's inventory, the most frequent first. */
 export async function listSpecies({ store }: Session): Promise<string[]> {
   const rows = await store.executeSql<{ species: string }>(
-    `SELECT data->>'species' AS species FROM documents WHERE collection = ? AND ${IS_NOT_DELETED}
+    `SELECT data->>'species' AS species FROM documents INDEXED BY item_summaries
+     WHERE collection = 'inventory' AND ${IS_NOT_DELETED}
      GROUP BY species COLLATE NOCASE ORDER BY count(*) DESC, species`,
-    [INVENTORY.name],
   );
   return rows.map((row) => row.species);
 }

@@ -8,10 +8,15 @@ const SCHEMA_STATEMENTS = [
      data TEXT NOT NULL, PRIMARY KEY (collection, id))`,
   "CREATE INDEX IF NOT EXISTS documents_by_sort_key ON documents (collection, sort_key, id)",
   "CREATE INDEX IF NOT EXISTS documents_by_update ON documents (collection, data->>'updatedAt')",
-  // Covers the two queries that visit every deal after each change, so that they parse no JSON.
+  // These three cover the queries that visit a whole collection after each change, so that they read no row.
   `CREATE INDEX IF NOT EXISTS deal_summaries ON documents (
      collection, data->>'status', data->>'waitingOnIds', data->>'archivedByIds', data->>'eventCount',
      data->>'$.refund.state', sort_key, id) WHERE collection = 'deals'`,
+  `CREATE INDEX IF NOT EXISTS conversation_summaries ON documents (
+     collection, id, data->>'receivedCounts', data->>'$.memberIds[0]', data->>'$.memberIds[1]')
+     WHERE collection = 'conversations'`,
+  `CREATE INDEX IF NOT EXISTS item_summaries ON documents (collection, data->>'species', data->>'isDeleted')
+     WHERE collection = 'inventory'`,
   "CREATE TABLE IF NOT EXISTS key_values (key TEXT PRIMARY KEY, data TEXT NOT NULL)",
   "CREATE TABLE IF NOT EXISTS blobs (key TEXT PRIMARY KEY, bytes BLOB NOT NULL)",
 ];
